@@ -1,0 +1,15 @@
+import type { Backup } from '@/types/backup.types';
+import type { Diary } from '@/types/diary.types';
+
+/** `diary` with the backup's records and preferences. This phone's tier and Drive state stay. */
+export function restoredDiary(
+  { settings }: Diary,
+  { records, preferences }: Omit<Backup, 'exportedAt'>,
+): Diary {
+  const {
+    language = settings.language,
+    currency = settings.currency,
+    fuelUnit = settings.fuelUnit,
+  } = preferences;
+  return { ...records, settings: { ...settings, language, currency, fuelUnit } };
+}

@@ -1,0 +1,58 @@
+import type { Records } from '@/types/diary.types';
+import type { Rule } from '@/types/rule.types';
+import { dropRows, findById, rowsOfBike, withBike } from '../diary';
+import { accept, onActiveBike, refuse } from '../outcomes';
+import { hasRoomForBike } from '../tier';
+
+/** The services, fill-ups and reminders that go with the bike when it is deleted. */
+export function countRecordsOf(records: Records, bikeId: string): number {
+  return [records.serviceSessions, records.fuelEntries, records.reminders]
+    .map((rows: readonly { bikeId: string }[]) => rowsOfBike(rows, bikeId).length)
+    .reduce((sum, count) => sum + count);
+}
+
+export function deleteBike(bikeId: string): Rule {
+  return (diary) => {
+    if (!findById(diary.bikes, bikeId)) return refuse('missing');
+    const isOwned = (row: { bikeId: string }): boolean => row.bikeId === bikeId;
+    const sessionIds = new Set(rowsOfBike(diary.serviceSessions, bikeId).map(({ id }) => id));
+    return accept({
+      ...diary,
+      bikes: dropRows(diary.bikes, ({ id }) => id === bikeId),
+      serviceSessions: dropRows(diary.serviceSessions, isOwned),
+      serviceItems: dropRows(diary.serviceItems, ({ sessionId }) => sessionIds.has(sessionId)),
+      fuelEntries: dropRows(diary.fuelEntries, isOwned),
+      reminders: dropRows(diary.reminders, isOwned),
+    });
+  };
+}
+
+export function archiveBike(bikeId: string): Rule {
+  return onActiveBike(bikeId, (bike, diary, { now }) => {
+    const reminders = diary.reminders.map((reminder) =>
+      reminder.bikeId === bikeId && !reminder.done ? { ...reminder, paused: true } : reminder,
+    );
+    return accept(withBike({ ...diary, reminders }, { ...bike, archivedAt: now, updatedAt: now }));
+  });
+}
+
+export function unarchiveBike(bikeId: string): Rule {
+  return (diary, { now }) => {
+    const bike = findById(diary.bikes, bikeId);
+    if (!bike) return refuse('missing');
+    if (!bike.archivedAt) return accept(diary);
+    if (!hasRoomForBike(diary)) return refuse('bikeLimit');
+    return accept(withBike(diary, { ...bike, archivedAt: undefined, updatedAt: now }));
+  };
+}
+
+/** Swaps a bike with the active bike before (-1) or after (1) it. */
+export function shiftBike(bikeId: string, step: -1 | 1): Rule {
+  return onActiveBike(bikeId, (bike, diary) => {
+    const active = diary.bikes.filter(({ archivedAt }) => !archivedAt);
+    const other = active[active.indexOf(bike) + step];
+    if (!other) return accept(diary);
+    const bikes = diary.bikes.map((each) => (each === bike ? other : each === other ? bike : each));
+    return accept({ ...diary, bikes });
+  });
+}

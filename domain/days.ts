@@ -1,0 +1,39 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import type { Day } from '@/types/common.types';
+
+/** The local calendar day of an instant. */
+export function dayOf(instant: Date): Day {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Local noon of a day, which no clock change skips or moves to another day. */
+export function noonOf(day: Day): Date {
+  return parseISO(`${day}T12:00`);
+}
+
+export function plusDays(day: Day, days: number): Day {
+  return dayOf(addDays(noonOf(day), days));
+}
+
+/** Stops at the month's end: 31 January plus a month is 28 February. */
+export function plusMonths(day: Day, months: number): Day {
+  return dayOf(addMonths(noonOf(day), months));
+}
+
+/** Negative when `to` is before `from`. */
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(noonOf(to), noonOf(from));
+}
+
+export function fullMonthsBetween(from: Day, to: Day): number {
+  return differenceInMonths(noonOf(to), noonOf(from));
+}
+
+export function yearOf(day: Day): string {
+  return day.slice(0, 4);
+}

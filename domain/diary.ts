@@ -1,0 +1,72 @@
+import { weakMapMemoize } from 'reselect';
+import type { Bike } from '@/types/bike.types';
+import { RECORD_KINDS, type Diary, type Records } from '@/types/diary.types';
+import type { Settings } from '@/types/settings.types';
+
+export const DEFAULT_SETTINGS: Settings = {
+  language: 'system',
+  fuelUnit: 'litresPer100Km',
+  isPro: false,
+  driveConnected: false,
+  autoBackup: false,
+};
+
+export const EMPTY_DIARY: Diary = {
+  bikes: [],
+  serviceSessions: [],
+  serviceItems: [],
+  fuelEntries: [],
+  reminders: [],
+  settings: DEFAULT_SETTINGS,
+};
+
+const NO_ROWS: readonly never[] = [];
+
+export function groupBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const key = keyOf(row);
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
+const groupByBike = weakMapMemoize((rows: readonly { bikeId: string }[]) =>
+  groupBy(rows, (row) => row.bikeId),
+);
+
+/** One bike's rows, in stored order. The same array comes back until `rows` changes. */
+export function rowsOfBike<Row extends { bikeId: string }>(
+  rows: readonly Row[],
+  bikeId: string,
+): readonly Row[] {
+  return (groupByBike(rows).get(bikeId) as Row[] | undefined) ?? NO_ROWS;
+}
+
+export function findById<Row extends { id: string }>(rows: readonly Row[], id?: string): Row | undefined {
+  return id === undefined ? undefined : rows.find((row) => row.id === id);
+}
+
+/** Replaces the row with the same id in place, or appends it. */
+export function putRow<Row extends { id: string }>(rows: readonly Row[], row: Row): Row[] {
+  const index = rows.findIndex(({ id }) => id === row.id);
+  const next = rows.slice();
+  next[index < 0 ? rows.length : index] = row;
+  return next;
+}
+
+/** Keeps the array's identity when nothing goes, so that storage skips the document. */
+export function dropRows<Row>(rows: readonly Row[], goes: (row: Row) => boolean): readonly Row[] {
+  const kept = rows.filter((row) => !goes(row));
+  return kept.length === rows.length ? rows : kept;
+}
+
+export function withBike(diary: Diary, bike: Bike): Diary {
+  return findById(diary.bikes, bike.id) === bike ? diary : { ...diary, bikes: putRow(diary.bikes, bike) };
+}
+
+export function sameRecords(one: Records, other: Records): boolean {
+  return RECORD_KINDS.every((kind) => one[kind] === other[kind]);
+}

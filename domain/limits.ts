@@ -1,0 +1,18 @@
+export const MAX_LINE_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 10_000;
+export const FIRST_YEAR = 1885;
+export const LAST_YEAR = 2199;
+
+/** Characters of JSON in a stored diary. */
+export const MAX_DIARY_LENGTH = 25_000_000;
+
+/** A little above the diary's limit, so that the derived fields of a full diary's backup still fit. */
+export const MAX_BACKUP_LENGTH = 25 * 2 ** 20;
+
+export const NUMBER_LIMITS = {
+  odometer: { decimals: 1, max: '9999999.9' },
+  cost: { decimals: 2, max: '999999999.99' },
+  litres: { decimals: 3, max: '999.999' },
+} as const;
+
+export type NumberKind = keyof typeof NUMBER_LIMITS;

@@ -1,0 +1,104 @@
+import type { Bike } from '@/types/bike.types';
+import type { Day, DecimalText, Notation } from '@/types/common.types';
+import type { Diary } from '@/types/diary.types';
+import type { Reading, ReadingForm } from '@/types/odometer.types';
+import type { Confirmed, Objection, Outcome, Parsed, Rule, RuleContext } from '@/types/rule.types';
+import { dateForInput, readDate } from '../dates';
+import { withBike } from '../diary';
+import { problem, readFields } from '../fields';
+import { numberForInput, readNumber } from '../numbers';
+import { accept, ask, onActiveBike } from '../outcomes';
+import { odoQuestions } from './questions';
+import { replacementFields, replacementFormOf, withReplacement } from './replacements';
+import { odoRecordsOf } from './totals';
+
+export function readingFormOf({ date, odo }: Partial<Reading>, notation: Notation): ReadingForm {
+  return {
+    date: dateForInput(date, notation),
+    odo: numberForInput(odo, notation),
+    replaced: false,
+    ...replacementFormOf({}, notation),
+  };
+}
+
+export function readingFields(
+  form: ReadingForm,
+  { notation, today }: RuleContext,
+): { date: Parsed<Day>; odo: Parsed<DecimalText> } {
+  return { date: readDate(form.date, notation, today), odo: readNumber(form.odo, 'odometer', notation) };
+}
+
+export interface ReadingEntry {
+  reading: Reading;
+  /** Holds the replaced odometer, if the rider reported one along with the reading. */
+  form: Omit<ReadingForm, 'date'>;
+  /** The record that is being edited, as it was. */
+  existing?: Reading & { id: string };
+  confirmed: Confirmed;
+}
+
+/** Checks a form's reading against the bike's other records, and gives the bike to store with it. */
+export function admitReading(
+  diary: Diary,
+  bike: Bike,
+  { reading, form, existing, confirmed }: ReadingEntry,
+  context: RuleContext,
+): { kind: 'admitted'; bike: Bike } | Objection {
+  let admitted = bike;
+  if (form.replaced) {
+    const read = readFields(replacementFields(form, context));
+    if (read.kind === 'invalid') return read;
+    const { replacedOn: date, oldOdo, newOdo } = read.values;
+    if (date > reading.date)
+      return { kind: 'invalid', problems: { replacedOn: problem('replacedLater').problem } };
+    const sameDayOdo = date === reading.date ? reading.odo : undefined;
+    admitted = withReplacement(bike, {
+      id: context.newId(),
+      date,
+      oldOdo,
+      newOdo,
+      sameDayOdo,
+      createdAt: context.now,
+    });
+  } else if (existing?.date === reading.date && existing.odo === reading.odo) {
+    return { kind: 'admitted', bike };
+  }
+
+  const others = odoRecordsOf(diary, admitted).filter((record) => record.id !== existing?.id);
+  const questions = odoQuestions(admitted, others, reading, existing ? undefined : context.today);
+  const isNewlyFuture = reading.date > context.today && reading.date !== existing?.date;
+  return (
+    ask([isNewlyFuture && { kind: 'futureDate', date: reading.date }, ...questions], confirmed) ?? {
+      kind: 'admitted',
+      bike: admitted,
+    }
+  );
+}
+
+/** Makes `odo` the bike's own reading of today, in place of the last one. */
+export function takeReading(
+  diary: Diary,
+  bike: Bike,
+  entry: Pick<ReadingEntry, 'form' | 'confirmed'> & { odo: DecimalText },
+  context: RuleContext,
+): Outcome {
+  const reading = { date: context.today, odo: entry.odo };
+  // Lowering the same day's reading is a correction, so the mistake raises no question.
+  const isCorrection =
+    !entry.form.replaced &&
+    bike.reading?.date === reading.date &&
+    Number(entry.odo) < Number(bike.reading.odo);
+  const compared = isCorrection ? { ...bike, reading: null } : bike;
+  const result = admitReading(diary, compared, { ...entry, reading }, context);
+  if (result.kind !== 'admitted') return result;
+  return accept(withBike(diary, { ...result.bike, reading, updatedAt: context.now }), bike.id);
+}
+
+export function updateOdometer(bikeId: string, form: ReadingForm, confirmed: Confirmed): Rule {
+  return onActiveBike(bikeId, (bike, diary, context) => {
+    const read = readFields({ odo: readNumber(form.odo, 'odometer', context.notation) });
+    return read.kind === 'invalid'
+      ? read
+      : takeReading(diary, bike, { ...read.values, form, confirmed }, context);
+  });
+}

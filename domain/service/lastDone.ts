@@ -1,0 +1,40 @@
+import { weakMapMemoize } from 'reselect';
+import type { Tenths } from '@/types/common.types';
+import { SERVICE_TYPES, type ServiceEntry, type ServiceType } from '@/types/service.types';
+import { fold } from '../text';
+
+export interface LastDone {
+  type: ServiceType;
+  entry: ServiceEntry;
+}
+
+/** The newest service of each type that the bike has had, in the chips' order. */
+export const lastDoneIn = weakMapMemoize((services: readonly ServiceEntry[]): readonly LastDone[] => {
+  const newest = new Map<ServiceType, ServiceEntry>();
+  for (const entry of services) {
+    for (const { type } of entry.items) if (!newest.has(type)) newest.set(type, entry);
+  }
+  return SERVICE_TYPES.flatMap((type) => {
+    const entry = newest.get(type);
+    return entry ? [{ type, entry }] : [];
+  });
+});
+
+/** For each service of `type`, by id, the distance since the same job was done before. */
+export function distancesSincePrevious(
+  services: readonly ServiceEntry[],
+  type: ServiceType,
+): Map<string, Tenths> {
+  const distances = new Map<string, Tenths>();
+  // "Other" covers unrelated jobs, so each label is its own chain.
+  const laterByLabel = new Map<string, ServiceEntry>();
+  for (const entry of services) {
+    const item = entry.items.find((each) => each.type === type);
+    if (!item) continue;
+    const label = item.label ? fold(item.label) : '';
+    const later = laterByLabel.get(label);
+    if (later && later.total >= entry.total) distances.set(later.id, later.total - entry.total);
+    laterByLabel.set(label, entry);
+  }
+  return distances;
+}

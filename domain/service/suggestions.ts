@@ -1,0 +1,39 @@
+import { weakMapMemoize } from 'reselect';
+import type { ServiceItem, ServiceSession, ServiceType } from '@/types/service.types';
+import { fold } from '../text';
+
+const MAX_SUGGESTIONS = 3;
+
+/** Each distinct text, last entered first, keyed by its folded form. */
+export type PastTexts = ReadonlyMap<string, string>;
+
+function pastTexts(texts: readonly (string | undefined)[]): PastTexts {
+  const past = new Map<string, string>();
+  for (const text of new Set([...texts].reverse())) {
+    const key = text && fold(text);
+    if (key && !past.has(key)) past.set(key, text);
+  }
+  return past;
+}
+
+export const pastWorkshops = weakMapMemoize((sessions: readonly ServiceSession[]) =>
+  pastTexts(sessions.map(({ workshop }) => workshop)),
+);
+
+export const pastLabels = weakMapMemoize((items: readonly ServiceItem[]) =>
+  pastTexts(items.map(({ label }) => label)),
+);
+
+export const pastDetails = weakMapMemoize((items: readonly ServiceItem[], type: ServiceType) =>
+  pastTexts(items.filter((item) => item.type === type).map(({ detail }) => detail)),
+);
+
+export function suggest(past: PastTexts, typed: string): string[] {
+  const wanted = fold(typed.trim());
+  const found: string[] = [];
+  for (const [key, text] of past) {
+    if (key.includes(wanted) && text !== typed.trim()) found.push(text);
+    if (found.length === MAX_SUGGESTIONS) break;
+  }
+  return found;
+}

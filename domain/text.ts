@@ -1,0 +1,12 @@
+/** Text without case or accents, for matching: `Ölfilter` becomes `olfilter`. */
+export function fold(text: string): string {
+  const lower = text.toLowerCase();
+  // Most text is plain, and normalising is the slow step of a search.
+  if (!/[^\n -~]/.test(lower)) return lower;
+  return lower
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/œ/g, 'oe')
+    .replace(/’/g, "'");
+}

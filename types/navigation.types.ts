@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export interface OfBike {
+  bikeId: string;
+}
+
+/** A list scrolls to the record that was just saved. Each save passes a new object. */
+export interface SavedRecord {
+  id: string;
+}
+
+export type HomeTabRoutes = { Garage: undefined; Settings: undefined };
+
+export type BikeTabRoutes = Record<'Services' | 'Fuel' | 'Reminders', { saved?: SavedRecord } | undefined>;
+
+export type StackRoutes = {
+  Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
+  Reorder: undefined;
+  Bike: OfBike & Partial<NavigatorScreenParams<BikeTabRoutes>>;
+  BikeForm: Partial<OfBike> & { focusNotes?: boolean };
+  BikeNotes: OfBike;
+  Odometer: OfBike;
+  Replacement: OfBike & { replacementId?: string };
+  ServiceForm: OfBike & { sessionId?: string; repeatId?: string };
+  ServiceRecord: OfBike & { sessionId: string };
+  Costs: OfBike;
+  FuelForm: OfBike & { entryId?: string };
+  ReminderForm: OfBike & { reminderId?: string };
+  ReminderDone: OfBike & { reminderId: string };
+  Export: OfBike;
+  Import: OfBike;
+  Backup: undefined;
+  Upgrade: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export interface BikeTabProps extends OfBike {
+  saved?: SavedRecord;
+}

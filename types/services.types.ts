@@ -1,0 +1,17 @@
+import type { FileServices } from './files.types';
+import type { ImportServices } from './import.types';
+import type { NotificationServices } from './notification.types';
+import type { PaidServices } from './paid.types';
+import type { PhoneLocale } from './settings.types';
+import type { DiaryRepository, Drafts } from './storage.types';
+
+/** All that the app asks of the device. Thunks get it as their extra argument. */
+export interface Services extends NotificationServices, PaidServices, FileServices, ImportServices {
+  repository: DiaryRepository;
+  drafts: Drafts;
+  now: () => Date;
+  newId: () => string;
+  phoneLocale: () => PhoneLocale;
+  /** A light tap that says "saved". */
+  haptic: () => void;
+}

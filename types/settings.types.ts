@@ -1,0 +1,26 @@
+import type { BackupStatus } from './drive.types';
+import type { FuelUnit } from './fuel.types';
+
+export const LANGUAGES = ['en', 'es', 'de', 'fr'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
+export type LanguageChoice = (typeof LANGUAGE_CHOICES)[number];
+
+/** The settings that travel in a backup. */
+export interface Preferences {
+  language: LanguageChoice;
+  /** Absent until the rider chooses one; the phone's stands in. */
+  currency?: string;
+  fuelUnit: FuelUnit;
+}
+
+export interface Settings extends Preferences, BackupStatus {
+  isPro: boolean;
+}
+
+export interface PhoneLocale {
+  /** The phone's language tags, most wanted first. */
+  tags: string[];
+  currency: string;
+}
