@@ -1,0 +1,61 @@
+/** At three bytes a character, this stays under the 2 MB that Android can read back as one value. */
+export const MAX_PART_LENGTH = 500_000;
+
+/** A run of a document's rows, stored as one JSON array under a number that is never used again. */
+export interface Part {
+  number: number;
+  rows: readonly unknown[];
+  length: number;
+}
+
+export interface NewPart {
+  rows: readonly unknown[];
+  length: number;
+  text: string;
+}
+
+function cut(rows: readonly unknown[]): NewPart[] {
+  if (rows.length === 0) return [];
+  const text = JSON.stringify(rows);
+  if (text.length <= MAX_PART_LENGTH || rows.length === 1) return [{ rows, length: text.length, text }];
+  const size = Math.floor(rows.length / Math.ceil(text.length / MAX_PART_LENGTH)) || 1;
+  const count = Math.floor(rows.length / size);
+  return Array.from({ length: count }, (_, index) =>
+    rows.slice(Math.round((index * rows.length) / count), Math.round(((index + 1) * rows.length) / count)),
+  ).flatMap(cut);
+}
+
+function standsAt(part: Part, rows: readonly unknown[], start: number): boolean {
+  return start >= 0 && part.rows.every((row, index) => row === rows[start + index]);
+}
+
+export function lengthOf(parts: readonly { length: number }[]): number {
+  return parts.reduce((sum, part) => sum + part.length, 0);
+}
+
+/** The parts that hold `rows`: those of `stored` that still stand at either end, and new ones between. */
+export function planParts(stored: readonly Part[], rows: readonly unknown[]): (Part | NewPart)[] {
+  const leading: Part[] = [];
+  let start = 0;
+  for (const part of stored) {
+    // The last part takes in appended rows, or each append would add a part.
+    const grows = part === stored.at(-1) && start + part.rows.length < rows.length;
+    if (grows || !standsAt(part, rows, start)) break;
+    leading.push(part);
+    start += part.rows.length;
+  }
+
+  const trailing: Part[] = [];
+  let end = rows.length;
+  for (const part of stored.slice(leading.length).reverse()) {
+    const partStart = end - part.rows.length;
+    if (partStart < start || !standsAt(part, rows, partStart)) break;
+    trailing.unshift(part);
+    end = partStart;
+  }
+
+  const parts = [...leading, ...cut(rows.slice(start, end)), ...trailing];
+  // Deletions leave small parts behind, and the head that lists them all must stay short.
+  const isFragmented = parts.length > 2 * Math.ceil(lengthOf(parts) / MAX_PART_LENGTH) + 1;
+  return isFragmented ? cut(rows) : parts;
+}
