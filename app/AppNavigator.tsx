@@ -1,0 +1,57 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { useAppSelector } from '@/hooks/useStore';
+import type { OfBike, StackRoutes } from '@/types/navigation.types';
+import type { Services } from '@/types/services.types';
+import { LockedScreen } from './LockedScreen';
+import { navigationRef } from './navigationRef';
+import { RouteGate } from './RouteGate';
+import { SCREENS } from './screens';
+import { useAppLifecycle } from './useAppLifecycle';
+import { useNotificationTaps } from './useNotificationTaps';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+// In a browser any other presentation takes the covered screen out of the layout, and its list loses its place.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
+const BACKUP_FIRST = { routes: [{ name: 'Home' }, { name: 'Backup' }] };
+
+const bikeIdOf = ({ params }: { params?: object }): string | undefined => (params as Partial<OfBike>)?.bikeId;
+
+export function AppNavigator({ services }: { services: Services }): ReactElement | null {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const status = useAppSelector((state) => state.diary.status);
+  const [wantsRestore, setWantsRestore] = useState(false);
+  useAppLifecycle();
+  useNotificationTaps(services);
+
+  if (status === 'loading') return null;
+  if (status !== 'open') return <LockedScreen reason={status} onWantsRestore={setWantsRestore} />;
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={wantsRestore ? BACKUP_FIRST : undefined}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ route, children }) => <RouteGate bikeId={bikeIdOf(route)}>{children}</RouteGate>}
+      >
+        {(Object.keys(SCREENS) as (keyof StackRoutes)[]).map((name) => (
+          <Stack.Screen key={name} name={name} getId={bikeIdOf} getComponent={SCREENS[name] as never} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

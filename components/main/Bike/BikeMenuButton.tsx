@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconAction } from '@/components/main/shared';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDialog, type Choice } from '@/hooks/useDialog';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSettings } from '@/store/selectors';
+import type { Bike } from '@/types/bike.types';
+import { useBikeActions } from './useBikeActions';
+
+export function BikeMenuButton({ bike }: { bike: Bike }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showDialog = useDialog();
+  const actions = useBikeActions();
+  const { isPro } = useAppSelector(selectSettings);
+
+  const openMenu = async (): Promise<void> => {
+    const isActive = !bike.archivedAt;
+    const open = (screen: 'BikeForm' | 'Export' | 'Import' | 'Replacement') => () =>
+      navigation.navigate(screen, { bikeId: bike.id });
+    const choices: (Choice<() => unknown> | false)[] = [
+      isActive && { icon: 'pencil', label: t('common.edit'), value: open('BikeForm') },
+      {
+        icon: isPro ? 'export-variant' : 'lock-outline',
+        label: t('bike.export'),
+        value: isPro ? open('Export') : () => navigation.navigate('Upgrade'),
+      },
+      isActive && { icon: 'file-import-outline', label: t('bike.import'), value: open('Import') },
+      isActive && { icon: 'counter', label: t('question.replaced'), value: open('Replacement') },
+      isActive
+        ? { icon: 'archive-outline', label: t('bike.archive'), value: () => actions.archive(bike) }
+        : {
+            icon: 'archive-arrow-up-outline',
+            label: t('bike.unarchive'),
+            value: () => actions.unarchive(bike),
+          },
+      { icon: 'delete-outline', look: 'danger', label: t('bike.delete'), value: () => actions.remove(bike) },
+    ];
+    const act = await showDialog({ title: bike.name, layout: 'menu', choices });
+    act?.();
+  };
+
+  return <IconAction icon="dots-vertical" label={t('common.more')} onPress={openMenu} />;
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen, OdometerField } from '@/components/main/shared';
+import { readingFormOf, updateOdometer } from '@/domain/odometer/entry';
+import { useForm } from '@/hooks/useForm';
+import { useBike, useFormats } from '@/hooks/useStore';
+import type { ScreenProps } from '@/types/navigation.types';
+
+export function OdometerScreen({ route, navigation }: ScreenProps<'Odometer'>): ReactElement {
+  const { t } = useTranslation();
+  const { notation } = useFormats();
+  const bike = useBike(route.params.bikeId);
+  const form = useForm({
+    draftKey: `${bike.id}/odometer`,
+    initial: () => readingFormOf({}, notation),
+    rule: (values, confirmed) => updateOdometer(bike.id, values, confirmed),
+    savedText: t('odometer.saved'),
+    onSaved: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen title={t('odometer.update')} subtitle={bike.name} form={form}>
+      <OdometerField form={form} bike={bike} unit={bike.odoUnit} autoFocus {...form.field('odo')} />
+    </FormScreen>
+  );
+}

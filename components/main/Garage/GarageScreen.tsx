@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BackupBanner } from '@/components/main/Backup/BackupBanner';
+import { ActionButton, EmptyNote, ScreenHeader, SwitchRow, layout } from '@/components/main/shared';
+import { hasRoomForBike } from '@/domain/tier';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDiary } from '@/hooks/useStore';
+import type { Bike } from '@/types/bike.types';
+import { GUTTER } from '@/utils/metrics';
+import { GarageCard } from './GarageCard';
+
+export function GarageScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const diary = useDiary();
+  const [showsArchived, setShowsArchived] = useState(false);
+  const active = diary.bikes.filter((bike) => !bike.archivedAt);
+  const archived = diary.bikes.filter((bike) => bike.archivedAt);
+
+  const addBike = (): void =>
+    hasRoomForBike(diary) ? navigation.navigate('BikeForm', {}) : navigation.navigate('Upgrade');
+
+  // The switch stands between the two groups, so the archived bikes appear right beneath it.
+  const rows: (Bike | 'controls')[] = [...active, 'controls', ...(showsArchived ? archived : [])];
+  const controls = (
+    <View style={styles.controls}>
+      {active.length === 0 && (
+        <EmptyNote
+          icon="motorbike"
+          title={t(archived.length > 0 ? 'garage.noActive' : 'garage.empty')}
+          text={t('garage.emptyHint')}
+          action={{ label: t('garage.start'), look: 'outlined', onPress: addBike }}
+        />
+      )}
+      {active.length > 1 && (
+        <ActionButton
+          look="plain"
+          icon="swap-vertical"
+          label={t('garage.reorder')}
+          onPress={() => navigation.navigate('Reorder')}
+        />
+      )}
+      {archived.length > 0 && (
+        <SwitchRow
+          label={t('garage.showArchived', { number: archived.length })}
+          value={showsArchived}
+          onChange={setShowsArchived}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={layout.fill}>
+      <ScreenHeader
+        isHome
+        title={t('tab.Garage')}
+        action={<ActionButton icon="plus" label={t('garage.add')} onPress={addBike} />}
+      />
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => (row === 'controls' ? row : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) => (item === 'controls' ? controls : <GarageCard bike={item} />)}
+        ListHeaderComponent={BackupBanner}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+});

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import type { Bike } from '@/types/bike.types';
+
+export function NextReminder(_props: { bike: Bike }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkedReminders } from '@/components/main/Reminder/LinkedReminders';
+import { CostField, DateField, FormScreen, Notice, OdometerField, TextField } from '@/components/main/shared';
+import { findById } from '@/domain/diary';
+import { serviceFormOf } from '@/domain/service/form';
+import { itemsOf, servicesOf } from '@/domain/service/history';
+import { saveService } from '@/domain/service/rules';
+import { pastLabels, pastWorkshops } from '@/domain/service/suggestions';
+import { useShowSaved } from '@/hooks/useAppNavigation';
+import { useForm } from '@/hooks/useForm';
+import { useAppSelector, useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useUndo } from '@/hooks/useUndo';
+import type { Saved } from '@/store/save';
+import { selectCurrency } from '@/store/selectors';
+import type { ScreenProps } from '@/types/navigation.types';
+import { describeWork, dotted } from '@/utils/describe';
+import { DetailFields } from './DetailFields';
+import { SuggestingField } from './SuggestingField';
+import { TypeChips } from './TypeChips';
+
+export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const diary = useDiary();
+  const today = useToday();
+  const currency = useAppSelector(selectCurrency);
+  const showSaved = useShowSaved();
+  const undo = useUndo();
+  const { bikeId, sessionId, repeatId } = route.params;
+  const bike = useBike(bikeId);
+  const [lastSaved, setLastSaved] = useState<Saved>();
+
+  const form = useForm({
+    draftKey: `${bikeId}/service/${sessionId ?? `new${repeatId ?? ''}`}`,
+    initial: () => {
+      const source = findById(diary.serviceSessions, sessionId ?? repeatId);
+      // "Log again" repeats the work and the workshop; the reading and the cost are new each time.
+      const session = sessionId && source ? source : { date: today, currency, workshop: source?.workshop };
+      return serviceFormOf(session, source ? itemsOf(diary, source.id) : [], formats.notation);
+    },
+    rule: (values, confirmed) => saveService(bikeId, sessionId, values, confirmed),
+    savedText: t('service.saved'),
+    onSaved: ({ id }) => showSaved(bikeId, 'Services', id),
+  });
+  const { values, field } = form;
+
+  const saveAndStay = (): Promise<void> =>
+    form.submit((saved) => {
+      const blank = serviceFormOf({ date: today, currency: values.currency }, [], formats.notation);
+      form.restart({ ...blank, date: values.date });
+      setLastSaved(saved);
+    });
+  const justSaved = findById(servicesOf(diary, bike), lastSaved?.id);
+
+  return (
+    <FormScreen
+      title={t(sessionId ? 'service.editTitle' : 'service.newTitle')}
+      subtitle={bike.name}
+      form={form}
+      otherSave={sessionId ? undefined : { label: t('service.saveAndAdd'), onPress: saveAndStay }}
+    >
+      {lastSaved && justSaved && (
+        <Notice
+          icon="check-circle-outline"
+          text={t('service.savedAs', {
+            what: dotted(describeWork(justSaved.items, t), formats.date(justSaved.date)),
+          })}
+          action={{ label: t('common.undo'), onPress: () => undo(lastSaved) }}
+        />
+      )}
+      <TypeChips
+        value={values.types}
+        error={form.errorOf('types')}
+        onChange={(types) => form.change({ types })}
+      />
+      {values.types.includes('other') && (
+        <SuggestingField
+          label={t('service.otherLabel')}
+          past={pastLabels(diary.serviceItems)}
+          {...field('otherLabel', 'odo')}
+        />
+      )}
+      <DateField label={t('form.date')} {...field('date', 'odo')} />
+      <OdometerField form={form} bike={bike} unit={bike.odoUnit} {...field('odo', 'cost')} />
+      <CostField currency={field('currency')} {...field('cost')} />
+      {!sessionId && <LinkedReminders bike={bike} form={form} />}
+      <DetailFields form={form} />
+      <SuggestingField
+        label={t('service.workshop')}
+        autoCapitalize="words"
+        past={pastWorkshops(diary.serviceSessions)}
+        {...field('workshop', 'notes')}
+      />
+      <TextField label={t('form.notes')} multiline {...field('notes')} />
+    </FormScreen>
+  );
+}

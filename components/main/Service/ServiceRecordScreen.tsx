@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card, Fact, FieldNote, Icon, Page, SERVICE_ICONS, layout } from '@/components/main/shared';
+import { findById } from '@/domain/diary';
+import { toTenths } from '@/domain/distance';
+import { servicesOf } from '@/domain/service/history';
+import { useLeaveWhen } from '@/hooks/useLeaveWhen';
+import { useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import type { ScreenProps } from '@/types/navigation.types';
+import { describeAge, describeItem, dotted, inChipOrder } from '@/utils/describe';
+import { RecordActions } from './RecordActions';
+
+export function ServiceRecordScreen({ route }: ScreenProps<'ServiceRecord'>): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  const bike = useBike(route.params.bikeId);
+  const entry = findById(servicesOf(useDiary(), bike), route.params.sessionId);
+  useLeaveWhen(!entry);
+  if (!entry) return null;
+
+  const { date, odo, cost, currency, workshop, notes } = entry.session;
+  const total =
+    entry.total !== toTenths(odo) &&
+    t('odometer.total', { distance: formats.distance(entry.total, bike.odoUnit) });
+
+  return (
+    <Page title={t('service.record')} subtitle={bike.name}>
+      <Card style={layout.stack}>
+        {inChipOrder(entry.items).map((item) => (
+          <View key={item.id} style={layout.row}>
+            <Icon name={SERVICE_ICONS[item.type]} size={24} />
+            <View style={layout.fill}>
+              <AppText variant="strong">{describeItem(item, t)}</AppText>
+              <FieldNote hint={item.detail} />
+            </View>
+          </View>
+        ))}
+      </Card>
+      <Card style={layout.stack}>
+        <Fact
+          label={t('form.date')}
+          value={dotted(formats.date(date, 'long'), describeAge(date, today, t))}
+        />
+        <Fact label={t('odometer.label')} value={dotted(formats.distance(odo, bike.odoUnit), total)} />
+        <Fact label={t('form.cost')} value={cost && formats.money({ amount: cost, currency })} />
+        <Fact label={t('service.workshop')} value={workshop} />
+        <Fact label={t('form.notes')} value={notes} />
+      </Card>
+      {!bike.archivedAt && <RecordActions bikeId={bike.id} sessionId={entry.id} />}
+    </Page>
+  );
+}

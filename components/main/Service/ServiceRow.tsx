@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, SwipeRow, layout } from '@/components/main/shared';
+import { useFormats } from '@/hooks/useStore';
+import type { Bike } from '@/types/bike.types';
+import type { Tenths } from '@/types/common.types';
+import type { ServiceEntry } from '@/types/service.types';
+import { describeWork, dotted, inChipOrder } from '@/utils/describe';
+import { GAP } from '@/utils/metrics';
+import type { ServiceActions } from './useServiceActions';
+
+/** A row shows two lines of a note, so laying out more would be wasted. */
+const PREVIEW_LENGTH = 200;
+
+interface ServiceRowProps {
+  bike: Bike;
+  entry: ServiceEntry;
+  /** The distance since the previous job of the type that the history is filtered to. */
+  sincePrevious?: Tenths;
+  isHighlighted: boolean;
+  actions: ServiceActions;
+}
+
+export function ServiceRow({
+  bike,
+  entry,
+  sincePrevious,
+  isHighlighted,
+  actions,
+}: ServiceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { id, session, items } = entry;
+  const { cost, currency } = session;
+  const extras = dotted(...inChipOrder(items).map(({ detail }) => detail), session.workshop, session.notes);
+
+  return (
+    <SwipeRow
+      id={id}
+      isReadOnly={bike.archivedAt !== undefined}
+      onEdit={() => actions.edit(id)}
+      onDelete={() => actions.remove(id)}
+    >
+      <Card
+        testID="service-row"
+        tint={isHighlighted ? 'accent' : 'plain'}
+        onPress={() => actions.open(id)}
+        style={styles.card}
+      >
+        <View style={layout.spread}>
+          <AppText variant="strong" style={styles.work}>
+            {describeWork(items, t)}
+          </AppText>
+          {cost !== undefined && (
+            <AppText variant="label">{formats.money({ amount: cost, currency })}</AppText>
+          )}
+        </View>
+        <AppText style={styles.when}>
+          {dotted(formats.date(session.date), formats.distance(session.odo, bike.odoUnit))}
+        </AppText>
+        {sincePrevious !== undefined && (
+          <AppText variant="label" tone="accent">
+            {t('history.sincePrevious', { distance: formats.distance(sincePrevious, bike.odoUnit) })}
+          </AppText>
+        )}
+        {extras !== '' && (
+          <AppText variant="detail" tone="muted" numberOfLines={2}>
+            {extras.slice(0, PREVIEW_LENGTH)}
+          </AppText>
+        )}
+      </Card>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: GAP },
+  work: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  when: { fontSize: 14 },
+});

@@ -1,0 +1,113 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  EmptyNote,
+  FloatingAction,
+  RecordList,
+  layout,
+  type RecordListHandle,
+} from '@/components/main/shared';
+import { historyOf, servicesOf, withYearHeadings } from '@/domain/service/history';
+import { distancesSincePrevious } from '@/domain/service/lastDone';
+import { filterHistory, type HistoryFilter } from '@/domain/service/search';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDialog } from '@/hooks/useDialog';
+import { useBike, useDiary } from '@/hooks/useStore';
+import type { BikeTabProps } from '@/types/navigation.types';
+import type { HistoryRow } from '@/types/service.types';
+import { HistoryHeader } from './HistoryHeader';
+import { ReplacementRow } from './ReplacementRow';
+import { ServiceRow } from './ServiceRow';
+import { useServiceActions } from './useServiceActions';
+import { YearRow } from './YearRow';
+
+const NO_FILTER: HistoryFilter = { query: '' };
+
+export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showDialog = useDialog();
+  const diary = useDiary();
+  const bike = useBike(bikeId);
+  const actions = useServiceActions(bikeId);
+  const list = useRef<RecordListHandle>(null);
+
+  // A save clears the filter, which might hide the saved record.
+  const [filtering, setFiltering] = useState({ filter: NO_FILTER, since: saved });
+  const filter = filtering.since === saved ? filtering.filter : NO_FILTER;
+  const setFilter = (next: HistoryFilter): void => setFiltering({ filter: next, since: saved });
+
+  const history = historyOf(diary, bike);
+  const { rows, headingIndices } = withYearHeadings(
+    filterHistory(history, filter, t('serviceType', { returnObjects: true })),
+  );
+  const sincePrevious = filter.type && distancesSincePrevious(servicesOf(diary, bike), filter.type);
+
+  const jumpToYear = async (): Promise<void> => {
+    const index = await showDialog({
+      title: t('history.jump'),
+      layout: 'chips',
+      choices: headingIndices.map((value) => {
+        const row = rows[value];
+        return row?.kind === 'year' && { value, label: row.year };
+      }),
+    });
+    if (index !== undefined) list.current?.scrollToRow(index);
+  };
+
+  const renderRow = (row: HistoryRow, isHighlighted: boolean): ReactElement => {
+    if (row.kind === 'year') return <YearRow heading={row} onPress={jumpToYear} />;
+    const shared = { bike, isHighlighted, actions };
+    return row.kind === 'service' ? (
+      <ServiceRow entry={row} sincePrevious={sincePrevious?.get(row.id)} {...shared} />
+    ) : (
+      <ReplacementRow entry={row} {...shared} />
+    );
+  };
+
+  const empty =
+    history.length > 0 ? (
+      <EmptyNote
+        icon="magnify"
+        title={t('history.noMatch')}
+        action={{ label: t('history.clearFilters'), look: 'outlined', onPress: () => setFilter(NO_FILTER) }}
+      />
+    ) : (
+      <EmptyNote
+        icon="wrench"
+        title={t('history.empty')}
+        {...(!bike.archivedAt && {
+          text: t('history.emptyHint'),
+          action: {
+            label: t('history.fromSpreadsheet'),
+            look: 'outlined',
+            onPress: () => navigation.navigate('Import', { bikeId }),
+          },
+        })}
+      />
+    );
+
+  return (
+    <View style={layout.fill}>
+      <RecordList
+        ref={list}
+        rows={rows}
+        saved={saved}
+        renderRow={renderRow}
+        getItemType={kindOf}
+        stickyHeaderIndices={headingIndices}
+        ListHeaderComponent={<HistoryHeader bike={bike} filter={filter} onFilter={setFilter} />}
+        ListEmptyComponent={empty}
+      />
+      {!bike.archivedAt && (
+        <FloatingAction
+          label={t('service.log')}
+          onPress={() => navigation.navigate('ServiceForm', { bikeId })}
+        />
+      )}
+    </View>
+  );
+}
+
+const kindOf = (row: HistoryRow): string => row.kind;

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { FieldNote } from './FieldNote';
+import { layout } from './layout';
+
+export interface FieldGroupProps {
+  label: string;
+  role?: 'group' | 'radiogroup';
+  error?: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+/** A label over a wrapping row of chips. */
+export function FieldGroup({ label, role = 'group', error, hint, children }: FieldGroupProps): ReactElement {
+  return (
+    <View style={styles.group}>
+      <AppText variant="label" tone="muted">
+        {label}
+      </AppText>
+      <View role={role} aria-label={label} style={layout.wrap}>
+        {children}
+      </View>
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+});

@@ -1,0 +1,87 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Form } from '@/hooks/useForm';
+import { themed } from '@/hooks/usePalette';
+import { GAP, GUTTER } from '@/utils/metrics';
+import { hideToast } from '@/utils/toast';
+import { ActionButton } from './ActionButton';
+import { layout } from './layout';
+import { Notice } from './Notice';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** Keeps the focused field, and the error beneath it, above the Save bar. */
+const ROOM_ABOVE_KEYBOARD = 120;
+
+interface FormScreenProps<Values> extends ScreenHeaderProps {
+  form: Form<Values>;
+  /** A second way to save, beside Save. */
+  otherSave?: { label: string; onPress: () => unknown };
+  children: ReactNode;
+}
+
+/** A form's frame, with Save in reach above the keyboard. */
+export function FormScreen<Values>({
+  form,
+  otherSave,
+  children,
+  ...header
+}: FormScreenProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  // An earlier Undo would lie over the first fields.
+  useEffect(hideToast, []);
+
+  // The provider needs Reanimated. It stands here, one form at a time, so that the Garage starts without it.
+  return (
+    <KeyboardProvider preload={false}>
+      <View style={layout.fill}>
+        <ScreenHeader {...header} />
+        <KeyboardAwareScrollView
+          bottomOffset={ROOM_ABOVE_KEYBOARD}
+          keyboardShouldPersistTaps="handled"
+          style={layout.fill}
+          contentContainerStyle={styles.fields}
+        >
+          {form.wasRestored && (
+            <Notice
+              text={t('form.restored')}
+              action={{ label: t('form.discard'), onPress: () => form.restart() }}
+            />
+          )}
+          {children}
+        </KeyboardAwareScrollView>
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.bar, { paddingBottom: bottom + GAP }]}>
+          {form.failure && <Notice tone="danger" text={form.failure} />}
+          <View style={layout.wrap}>
+            {otherSave && <ActionButton look="outlined" {...otherSave} style={styles.otherSave} />}
+            <ActionButton label={t('common.save')} onPress={form.submit} style={styles.save} />
+          </View>
+        </KeyboardStickyView>
+      </View>
+    </KeyboardProvider>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    fields: { padding: GUTTER, paddingTop: 8, gap: GUTTER },
+    bar: {
+      gap: 8,
+      paddingHorizontal: GUTTER,
+      paddingTop: GAP,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: palette.border,
+      backgroundColor: palette.page,
+    },
+    otherSave: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingHorizontal: GAP },
+    save: { flexGrow: 1, minWidth: 112 },
+  }),
+);

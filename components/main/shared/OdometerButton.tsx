@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { toTenths } from '@/domain/distance';
+import { currentReadingOf } from '@/domain/odometer/totals';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDiary, useFormats, useToday } from '@/hooks/useStore';
+import type { Bike } from '@/types/bike.types';
+import { describeAge, dotted } from '@/utils/describe';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Tappable } from './Tappable';
+
+/** The current odometer and how old that reading is. A tap updates it. */
+export function OdometerButton({ bike }: { bike: Bike }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const today = useToday();
+  const current = currentReadingOf(useDiary(), bike);
+
+  const shown = current ? formats.distance(current.odo, bike.odoUnit) : t('odometer.none');
+  const note =
+    current &&
+    dotted(
+      current.total !== toTenths(current.odo) &&
+        t('odometer.total', { distance: formats.distance(current.total, bike.odoUnit) }),
+      t('odometer.read', { age: describeAge(current.date, today, t) }),
+    );
+  const content = (
+    <>
+      <View style={layout.row}>
+        <AppText variant={current ? 'heading' : 'body'} style={layout.shrink}>
+          {shown}
+        </AppText>
+        {!bike.archivedAt && <Icon name="pencil" size={16} />}
+      </View>
+      {note && (
+        <AppText variant="detail" tone="muted">
+          {note}
+        </AppText>
+      )}
+    </>
+  );
+
+  return bike.archivedAt ? (
+    <View style={styles.reading}>{content}</View>
+  ) : (
+    <Tappable
+      aria-label={dotted(t('odometer.update'), shown, note)}
+      onPress={() => navigation.navigate('Odometer', { bikeId: bike.id })}
+      style={styles.reading}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { currentReadingOf } from '@/domain/odometer/totals';
+import type { FieldBinding } from '@/hooks/useForm';
+import { useDiary, useFormats } from '@/hooks/useStore';
+import type { Bike, OdoUnit } from '@/types/bike.types';
+import { Card } from './Card';
+import { layout } from './layout';
+import { NumberField } from './NumberField';
+import { ReplacementFields, type BindReplacement } from './ReplacementFields';
+import { SwitchRow } from './SwitchRow';
+
+interface OdometerFieldProps extends FieldBinding {
+  /** The form, whose replacement fields open when the rider says that the odometer was replaced. */
+  form: {
+    values: { replaced: boolean };
+    change: (changes: { replaced: boolean }) => void;
+    field: BindReplacement;
+  };
+  unit: OdoUnit;
+  /** Its last reading shows as a hint, and is never saved in place of a typed one. */
+  bike?: Bike;
+  autoFocus?: boolean;
+}
+
+export function OdometerField({ form, unit, bike, ...field }: OdometerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const diary = useDiary();
+  const last = bike && currentReadingOf(diary, bike);
+  const hint =
+    last && t('odometer.last', { odo: formats.distance(last.odo, unit), date: formats.date(last.date) });
+  return (
+    <>
+      <NumberField label={t('odometer.label')} suffix={unit} hint={hint} {...field} />
+      {form.values.replaced && (
+        <Card style={layout.stack}>
+          <SwitchRow
+            label={t('question.replaced')}
+            hint={t('odometer.replacedHint')}
+            value
+            onChange={(replaced) => form.change({ replaced })}
+          />
+          <ReplacementFields field={form.field} unit={unit} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER } from '@/utils/metrics';
+import { layout } from './layout';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** A screen that scrolls beneath its header. */
+export function Page({ children, ...header }: ScreenHeaderProps & { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={layout.fill}>
+      <ScreenHeader {...header} />
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: GUTTER + (header.isHome ? 0 : bottom) }]}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingTop: 8, gap: GUTTER },
+});

@@ -1,0 +1,81 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import type { SavedRecord } from '@/types/navigation.types';
+import { LIST_END } from '@/utils/metrics';
+import { SwipeArea } from './SwipeArea';
+
+const HIGHLIGHT_MS = 4000;
+
+export interface RecordListHandle {
+  scrollToRow: (index: number) => void;
+}
+
+interface RecordListProps<Row> extends Pick<
+  FlashListProps<Row>,
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'getItemType' | 'stickyHeaderIndices'
+> {
+  rows: readonly Row[];
+  renderRow: (row: Row, isHighlighted: boolean) => ReactElement;
+  /** The list scrolls to this record, and highlights it for a moment. */
+  saved?: SavedRecord;
+  ref?: Ref<RecordListHandle>;
+}
+
+/** A long list of `SwipeRow`s, with room at its end for the floating button. */
+export function RecordList<Row extends { id: string }>(props: RecordListProps<Row>): ReactElement {
+  const { rows, renderRow, saved, ref, ...options } = props;
+  const list = useRef<FlashListRef<Row>>(null);
+  const [faded, setFaded] = useState<SavedRecord>();
+  const [isLoaded, setLoaded] = useState(false);
+  const highlightedId = saved === faded ? undefined : saved?.id;
+
+  useImperativeHandle(ref, () => ({ scrollToRow: (index) => void list.current?.scrollToIndex({ index }) }));
+
+  const bringIntoView = useEffectEvent((id: string): void => {
+    const index = rows.findIndex((row) => row.id === id);
+    // The newest record stands right beneath the list's header, which is worth seeing too.
+    if (index <= 1) list.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true });
+    else void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+  });
+
+  useEffect(() => {
+    if (!saved || !isLoaded) return undefined;
+    bringIntoView(saved.id);
+    const timer = setTimeout(() => setFaded(saved), HIGHLIGHT_MS);
+    return () => clearTimeout(timer);
+  }, [saved, isLoaded]);
+
+  return (
+    <SwipeArea>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={idOf}
+        renderItem={({ item }) => renderRow(item, item.id === highlightedId)}
+        onLoad={() => setLoaded(true)}
+        maintainVisibleContentPosition={KEEP_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...options}
+      />
+    </SwipeArea>
+  );
+}
+
+const idOf = (row: { id: string }): string => row.id;
+
+// Following a row through a change of filter would scroll the search field away.
+const KEEP_OFFSET = { disabled: true };
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: LIST_END },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FieldBinding } from '@/hooks/useForm';
+import type { OdoUnit } from '@/types/bike.types';
+import type { ReplacementForm } from '@/types/odometer.types';
+import { DateField } from './DateField';
+import { NumberField } from './NumberField';
+
+export type BindReplacement = (name: keyof ReplacementForm, next?: keyof ReplacementForm) => FieldBinding;
+
+export function ReplacementFields({ field, unit }: { field: BindReplacement; unit: OdoUnit }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DateField label={t('odometer.replacedOn')} {...field('replacedOn', 'oldOdo')} />
+      <NumberField label={t('odometer.oldOdo')} suffix={unit} {...field('oldOdo', 'newOdo')} />
+      <NumberField label={t('odometer.newOdo')} suffix={unit} {...field('newOdo')} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { GUTTER, HEADER_HEIGHT } from '@/utils/metrics';
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+import { layout } from './layout';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A home tab has nothing to go back to. */
+  isHome?: boolean;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, isHome, action }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, isHome && [layout.spread, styles.home], { marginTop: top }]}>
+      {!isHome && <IconAction icon="arrow-left" label={t('common.back')} onPress={() => navigation.pop()} />}
+      <View style={isHome ? layout.shrink : layout.fill}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="detail" tone="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: HEADER_HEIGHT, padding: 4, gap: 4 },
+  home: { paddingHorizontal: GUTTER, paddingVertical: 8, minHeight: HEADER_HEIGHT + 8 },
+});

@@ -1,0 +1,67 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { themed } from '@/hooks/usePalette';
+import type { IconName } from '@/types/icon.types';
+import type { BikeTabRoutes, HomeTabRoutes } from '@/types/navigation.types';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+type TabName = keyof HomeTabRoutes | keyof BikeTabRoutes;
+
+const TAB_ICONS: Record<TabName, IconName> = {
+  Garage: 'motorbike',
+  Settings: 'cog',
+  Services: 'wrench',
+  Fuel: 'gas-station',
+  Reminders: 'bell-outline',
+};
+
+/** Grows with the text size, which the navigator's own bar does not. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const isSelected = index === state.index;
+        const tone = isSelected ? 'accent' : 'muted';
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-label={t(`tab.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isSelected && styles.selected]}>
+              <Icon name={TAB_ICONS[name]} size={24} tone={tone} />
+            </View>
+            <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+              {t(`tab.${name}`)}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: palette.border,
+      backgroundColor: palette.page,
+    },
+    tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+    pill: { paddingHorizontal: 18, paddingVertical: 2, borderRadius: 14 },
+    selected: { backgroundColor: palette.accentTint },
+    label: { fontSize: 12, textAlign: 'center', maxWidth: '100%' },
+  }),
+);

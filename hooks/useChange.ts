@@ -1,0 +1,22 @@
+import type { CommitOptions } from '@/types/storage.types';
+import { showToast } from '@/utils/toast';
+import { useQuestionedSave, type RuleFor } from './useQuestionedSave';
+import { useUndo } from './useUndo';
+
+export interface ChangeOptions extends CommitOptions {
+  /** Shown, with Undo, once the change is stored. */
+  done?: string;
+}
+
+/** Saves a change that has no form, such as a delete. Resolves to whether it was stored. */
+export function useChange(): (ruleFor: RuleFor, options?: ChangeOptions) => Promise<boolean> {
+  const saveQuestioned = useQuestionedSave();
+  const undo = useUndo();
+  return async (ruleFor, options) => {
+    const result = await saveQuestioned(ruleFor, options);
+    if (result.kind === 'notSaved') showToast({ text: result.message, isError: true });
+    if (result.kind === 'saved' && options?.done)
+      showToast({ text: options.done, onUndo: () => undo(result) });
+    return result.kind === 'saved';
+  };
+}

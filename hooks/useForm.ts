@@ -1,0 +1,139 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { replacementFormOf } from '@/domain/odometer/replacements';
+import type { Saved } from '@/store/save';
+import type { Confirmed, FieldProblems, Question, Rule } from '@/types/rule.types';
+import { describeProblem } from '@/utils/describe';
+import { showToast } from '@/utils/toast';
+import { useDraft, type Draft } from './useDraft';
+import { useQuestionedSave } from './useQuestionedSave';
+import { useFormats } from './useStore';
+import { useUndo } from './useUndo';
+
+export interface Focusable {
+  focus: () => void;
+}
+
+/** What a text field takes from its form. */
+export interface FieldBinding {
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
+  register?: (input: Focusable | null) => void;
+  /** Moves to the next field; without it the keyboard's return key closes the keyboard. */
+  onNext?: () => void;
+}
+
+export type TextKey<Values> = {
+  [Key in keyof Values]: string extends Values[Key] ? Key : never;
+}[keyof Values] &
+  string;
+
+export interface FormOptions<Values> {
+  /** Starts with the bike's id, such as `${bikeId}/service/new`. */
+  draftKey: string;
+  initial: () => Values;
+  rule: (values: Values, confirmed: Confirmed) => Rule;
+  /** The toast after a save, which offers Undo. */
+  savedText: string;
+  /** Leaves the form. */
+  onSaved: (saved: Saved) => void;
+}
+
+export interface Form<Values> extends Omit<Draft<Values>, 'close'> {
+  field: (name: TextKey<Values>, next?: TextKey<Values>) => FieldBinding;
+  errorOf: (name: keyof Values & string) => string | undefined;
+  /** Lets the form bring something other than a text field into view when it has a problem. */
+  registerFor: (name: keyof Values & string) => (input: Focusable | null) => void;
+  /** Why the last save stored nothing, when no field is at fault. */
+  failure?: string;
+  /** With `stayOpen`, that runs after the save in place of the toast and `onSaved`. */
+  submit: (stayOpen?: (saved: Saved) => void) => Promise<void>;
+}
+
+const FIELD_TO_CORRECT: Record<Question['kind'], string> = {
+  belowEarlier: 'odo',
+  aboveLater: 'odo',
+  bigJump: 'odo',
+  futureDate: 'date',
+  duplicate: 'date',
+  relabelUnit: 'odoUnit',
+};
+
+/** A form's values, problems and save. It keeps its text whatever happens, and a double tap saves once. */
+export function useForm<Values extends object>(options: FormOptions<Values>): Form<Values> {
+  const { t } = useTranslation();
+  const { notation } = useFormats();
+  const saveQuestioned = useQuestionedSave();
+  const undo = useUndo();
+  const draft = useDraft(options.draftKey, options.initial);
+  const [problems, setProblems] = useState<FieldProblems>({});
+  const [failure, setFailure] = useState<string>();
+  const [inputs] = useState(() => new Map<string, Focusable | null>());
+  const isBusy = useRef(false);
+  const { values } = draft;
+
+  const focusSoon = (name = ''): void => void setTimeout(() => inputs.get(name)?.focus());
+
+  const change = (changes: Partial<Values>): void => {
+    draft.change(changes);
+    setProblems((last) => Object.fromEntries(Object.entries(last).filter(([name]) => !(name in changes))));
+  };
+
+  const errorOf = (name: string): string | undefined => {
+    const problem = problems[name];
+    return problem && describeProblem(problem, t);
+  };
+
+  const registerFor = (name: string) => (input: Focusable | null) => void inputs.set(name, input);
+
+  const submit: Form<Values>['submit'] = async (stayOpen) => {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    const offersReplacement = 'replaced' in values && values.replaced === false;
+    const result = await saveQuestioned((confirmed) => options.rule(values, confirmed), {
+      offersReplacement,
+    });
+    // A form that is closing stays busy, so a late second tap finds nothing to save.
+    isBusy.current = result.kind === 'saved' && !stayOpen;
+    setProblems(result.kind === 'invalid' ? result.problems : {});
+    setFailure(result.kind === 'notSaved' ? result.message : undefined);
+
+    if (result.kind === 'invalid') focusSoon(Object.keys(result.problems)[0]);
+    if (result.kind === 'declined') focusSoon(FIELD_TO_CORRECT[result.question.kind]);
+    if (result.kind === 'replaced') {
+      const { date, conflict } = result.question;
+      const replacement = replacementFormOf({ date, oldOdo: conflict.odo, newOdo: '0' }, notation);
+      draft.change({ replaced: true, ...replacement } as object);
+      focusSoon('oldOdo');
+    }
+    if (result.kind !== 'saved') return;
+    Keyboard.dismiss();
+    if (stayOpen) return stayOpen(result);
+    draft.close();
+    showToast({ text: options.savedText, onUndo: () => undo(result) });
+    options.onSaved(result);
+  };
+
+  return {
+    values,
+    wasRestored: draft.wasRestored,
+    change,
+    restart: (blank) => {
+      draft.restart(blank);
+      setProblems({});
+    },
+    field: (name, next) => ({
+      value: values[name] as string,
+      onChange: (value) => change({ [name]: value } as Partial<Values>),
+      error: errorOf(name),
+      register: registerFor(name),
+      onNext: next && (() => inputs.get(next)?.focus()),
+    }),
+    errorOf,
+    registerFor,
+    failure,
+    submit,
+  };
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { save, type Saved } from '@/store/save';
+import { showToast } from '@/utils/toast';
+import { useAppDispatch } from './useStore';
+
+/** Takes a save back, and says whether that worked. */
+export function useUndo(): (saved: Saved) => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return async (saved) => {
+    const result = await dispatch(save(saved.undo));
+    showToast(
+      'reason' in result
+        ? { text: t(`notSaved.${result.reason}`), isError: true }
+        : { text: t('common.undone') },
+    );
+  };
+}

@@ -1,0 +1,80 @@
+import type { forms as english } from '../en/forms';
+
+export const forms: typeof english = {
+  form: {
+    date: 'Datum',
+    cost: 'Kosten',
+    notes: 'Notizen',
+    currency: 'Währung',
+    calendar: 'Kalender',
+    datePattern: 'JJJJ-MM-TT',
+    restored: 'Das hattest du zuletzt eingegeben und nicht gespeichert.',
+    discard: 'Verwerfen',
+  },
+  problem: {
+    required: 'Bitte ausfüllen.',
+    notANumber: 'Gib eine Zahl ein, mit Ziffern und höchstens einem Komma.',
+    negative: 'Gib 0 oder mehr ein.',
+    zero: 'Gib mehr als 0 ein.',
+    tooManyDecimals_one: 'Höchstens {{count}} Nachkommastelle.',
+    tooManyDecimals_other: 'Höchstens {{count}} Nachkommastellen.',
+    ambiguousOdo:
+      'Ist das {{whole}} oder {{fraction}}? Lass das Tausenderzeichen weg oder gib höchstens eine Nachkommastelle ein.',
+    ambiguousCost: 'Höchstens 2 Nachkommastellen. Für {{whole}} lass das Tausenderzeichen weg.',
+    tooLarge: 'Höchstens {{max}}.',
+    notWholeNumber: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
+    tooLong: 'Höchstens {{max, number}} Zeichen.',
+    notADate: 'Gib ein Datum wie {{example}} ein.',
+    noSuchDay: 'Diesen Tag gibt es nicht. Heute schreibt sich {{example}}.',
+    dateOutOfRange: 'Das Jahr muss zwischen {{min}} und {{max}} liegen.',
+    noServiceType: 'Wähle mindestens eine Arbeit.',
+    replacedLater: 'Das liegt nach dem Stand oben; er kann dann nicht vom neuen Tacho sein.',
+  },
+  question: {
+    correct: 'Korrigieren',
+    saveAnyway: 'Trotzdem speichern',
+    replaced: 'Tacho wurde getauscht',
+    record: {
+      service: 'der Wartung vom {{date}} mit {{odo}}',
+      fuel: 'der Tankfüllung vom {{date}} mit {{odo}}',
+      reading: 'der Ablesung vom {{date}} mit {{odo}}',
+      replacement: 'dem Tachotausch vom {{date}} mit {{odo}}',
+    },
+    belowEarlier: {
+      title: 'Niedriger als zuvor',
+      message: '{{odo}} ist weniger als bei {{record}}.',
+    },
+    aboveLater: {
+      title: 'Höher als ein späterer Eintrag',
+      message: '{{odo}} ist mehr als bei {{record}}.',
+    },
+    bigJump: {
+      title: 'Eine Ziffer zu viel?',
+      message: '{{odo}} ist sehr viel mehr als bei {{record}}.',
+    },
+    futureDate: {
+      title: 'Ein Datum in der Zukunft',
+      message: 'Der {{date}} liegt noch vor uns.',
+    },
+    duplicate: {
+      title: 'Schon eingetragen?',
+      message: 'Am {{date}} gibt es schon denselben Eintrag mit demselben Stand.',
+    },
+    relabelUnit: {
+      title: 'Die Zahlen werden nicht umgerechnet',
+      message: 'Nur die Einheit ändert sich: Aus 100 {{from}} werden 100 {{to}}.',
+    },
+  },
+  notSaved: {
+    bikeLimit: 'Nicht gespeichert: Die Gratisversion erlaubt ein aktives Motorrad.',
+    paidOnly: 'Nicht gespeichert: Dafür brauchst du die Vollversion.',
+    archived: 'Nicht gespeichert: Dieses Motorrad ist archiviert.',
+    missing: 'Nicht gespeichert: Diesen Eintrag gibt es nicht mehr.',
+    undoOutdated: 'Das geht nicht mehr, weil sich das Tagebuch inzwischen geändert hat.',
+    tooLarge:
+      'Nicht gespeichert: Das Tagebuch hat seine Grenze von 25 MB erreicht. Exportiere und lösche ein Motorrad, um Platz zu schaffen.',
+    writeFailed:
+      'Nicht gespeichert: Der Speicher ist voll oder antwortet nicht. Gib Platz frei und versuche es erneut.',
+    locked: 'Nicht gespeichert: Das Tagebuch ließ sich nicht lesen. Versuche es erneut.',
+  },
+};

@@ -1,0 +1,76 @@
+export const forms = {
+  form: {
+    date: 'Date',
+    cost: 'Cost',
+    notes: 'Notes',
+    currency: 'Currency',
+    calendar: 'Calendar',
+    datePattern: 'YYYY-MM-DD',
+    restored: 'This is what you typed last time and did not save.',
+    discard: 'Discard',
+  },
+  problem: {
+    required: 'Fill this in.',
+    notANumber: 'Enter a number, with digits and one decimal mark at most.',
+    negative: 'Enter 0 or more.',
+    zero: 'Enter more than 0.',
+    tooManyDecimals_one: 'At most {{count}} decimal.',
+    tooManyDecimals_other: 'At most {{count}} decimals.',
+    ambiguousOdo:
+      'Is that {{whole}} or {{fraction}}? Leave out the thousands mark, or type one decimal at most.',
+    ambiguousCost: 'At most 2 decimals. For {{whole}}, leave out the thousands mark.',
+    tooLarge: 'At most {{max}}.',
+    notWholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
+    tooLong: 'At most {{max, number}} characters.',
+    notADate: 'Enter a date like {{example}}.',
+    noSuchDay: 'There is no such day. Today is written {{example}}.',
+    dateOutOfRange: 'The year must be from {{min}} to {{max}}.',
+    noServiceType: 'Choose at least one job.',
+    replacedLater: 'This is after the reading above, so that reading is not from the new odometer.',
+  },
+  question: {
+    correct: 'Correct it',
+    saveAnyway: 'Save anyway',
+    replaced: 'Odometer was replaced',
+    record: {
+      service: 'the service of {{date}} at {{odo}}',
+      fuel: 'the fill-up of {{date}} at {{odo}}',
+      reading: 'the reading of {{date}} at {{odo}}',
+      replacement: 'the odometer fitted on {{date}} at {{odo}}',
+    },
+    belowEarlier: {
+      title: 'Lower than before',
+      message: '{{odo}} is lower than {{record}}.',
+    },
+    aboveLater: {
+      title: 'Higher than a later record',
+      message: '{{odo}} is higher than {{record}}.',
+    },
+    bigJump: {
+      title: 'One digit too many?',
+      message: '{{odo}} is far above {{record}}.',
+    },
+    futureDate: {
+      title: 'A date in the future',
+      message: '{{date}} has not come yet.',
+    },
+    duplicate: {
+      title: 'Already logged?',
+      message: 'The history has the same entry on {{date}}, at the same reading.',
+    },
+    relabelUnit: {
+      title: 'The numbers are not converted',
+      message: 'Only the label changes: 100 {{from}} becomes 100 {{to}}.',
+    },
+  },
+  notSaved: {
+    bikeLimit: 'Not saved: the free version holds one active bike.',
+    paidOnly: 'Not saved: this needs the full version.',
+    archived: 'Not saved: this bike is archived.',
+    missing: 'Not saved: this record is no longer in the diary.',
+    undoOutdated: 'That can no longer be undone, since the diary has changed.',
+    tooLarge: 'Not saved: the diary has reached its limit of 25 MB. Export and delete a bike to make room.',
+    writeFailed: 'Not saved: the storage is full or did not answer. Free some space and try again.',
+    locked: 'Not saved: the stored diary could not be read. Try again.',
+  },
+};

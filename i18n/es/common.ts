@@ -1,0 +1,61 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  common: {
+    appName: 'Moto Diary',
+    save: 'Guardar',
+    cancel: 'Cancelar',
+    done: 'Hecho',
+    back: 'Atrás',
+    more: 'Más',
+    edit: 'Editar',
+    delete: 'Eliminar',
+    undo: 'Deshacer',
+    undone: 'Cambio deshecho',
+    dismiss: 'Cerrar aviso',
+    retry: 'Reintentar',
+  },
+  tab: {
+    Garage: 'Garaje',
+    Settings: 'Ajustes',
+    Services: 'Mantenimiento',
+    Fuel: 'Repostajes',
+    Reminders: 'Avisos',
+  },
+  age: {
+    today: 'hoy',
+    yesterday: 'ayer',
+    days_one: 'hace {{count}} día',
+    days_other: 'hace {{count}} días',
+    months_one: 'hace {{count}} mes',
+    months_other: 'hace {{count}} meses',
+    years_one: 'hace {{count}} año',
+    years_other: 'hace {{count}} años',
+    inDays_one: 'dentro de {{count}} día',
+    inDays_other: 'dentro de {{count}} días',
+  },
+  locked: {
+    damaged: {
+      title: 'No se puede abrir tu diario',
+      text: 'Los datos de este teléfono están dañados. Se han dejado como están y no se guarda nada encima.',
+    },
+    newer: {
+      title: 'Actualiza la app para abrir tu diario',
+      text: 'Se guardó con una versión más reciente. Tus datos están intactos.',
+    },
+    unreadable: {
+      title: 'El almacenamiento no responde',
+      text: 'Tus datos están intactos. Reinténtalo, o libera espacio y reinicia la app.',
+    },
+    restore: 'Restaurar una copia',
+    fresh: 'Empezar de cero',
+    setAside:
+      'La app continúa con un diario vacío. Los datos antiguos se apartan en este teléfono y dejan de mostrarse.',
+    confirm: 'Apartar los datos antiguos',
+  },
+  crash: {
+    title: 'Esta pantalla ha fallado',
+    text: 'Todo lo que guardaste sigue ahí.',
+    back: 'Volver al garaje',
+  },
+};

@@ -1,0 +1,61 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  common: {
+    appName: 'Moto Diary',
+    save: 'Enregistrer',
+    cancel: 'Annuler',
+    done: 'OK',
+    back: 'Retour',
+    more: 'Plus',
+    edit: 'Modifier',
+    delete: 'Supprimer',
+    undo: 'Annuler',
+    undone: 'Modification annulée',
+    dismiss: 'Masquer',
+    retry: 'Réessayer',
+  },
+  tab: {
+    Garage: 'Garage',
+    Settings: 'Réglages',
+    Services: 'Entretiens',
+    Fuel: 'Carburant',
+    Reminders: 'Rappels',
+  },
+  age: {
+    today: 'aujourd’hui',
+    yesterday: 'hier',
+    days_one: 'il y a {{count}} jour',
+    days_other: 'il y a {{count}} jours',
+    months_one: 'il y a {{count}} mois',
+    months_other: 'il y a {{count}} mois',
+    years_one: 'il y a {{count}} an',
+    years_other: 'il y a {{count}} ans',
+    inDays_one: 'dans {{count}} jour',
+    inDays_other: 'dans {{count}} jours',
+  },
+  locked: {
+    damaged: {
+      title: 'Impossible d’ouvrir votre carnet',
+      text: 'Les données de ce téléphone sont endommagées. Elles restent telles quelles et rien ne les écrase.',
+    },
+    newer: {
+      title: 'Mettez l’app à jour pour ouvrir votre carnet',
+      text: 'Il a été enregistré par une version plus récente. Vos données sont intactes.',
+    },
+    unreadable: {
+      title: 'Le stockage ne répond pas',
+      text: 'Vos données sont intactes. Réessayez, ou libérez de l’espace et relancez l’app.',
+    },
+    restore: 'Restaurer une sauvegarde',
+    fresh: 'Repartir de zéro',
+    setAside:
+      'L’app continue avec un carnet vide. Les anciennes données restent de côté sur ce téléphone et ne sont plus affichées.',
+    confirm: 'Mettre les données de côté',
+  },
+  crash: {
+    title: 'Cet écran a cessé de fonctionner',
+    text: 'Tout ce que vous avez enregistré est toujours là.',
+    back: 'Retour au garage',
+  },
+};

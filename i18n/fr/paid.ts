@@ -1,0 +1,3 @@
+import type { paid as english } from '../en/paid';
+
+export const paid: typeof english = {};

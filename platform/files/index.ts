@@ -1,0 +1,5 @@
+import type { FileServices } from '@/types/files.types';
+
+export function createFileServices(): FileServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImportServices } from '@/types/import.types';
+
+export function createImportServices(): ImportServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationServices } from '@/types/notification.types';
+
+export function createNotificationServices(): NotificationServices {
+  return {};
+}

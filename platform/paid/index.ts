@@ -1,0 +1,5 @@
+import type { PaidServices } from '@/types/paid.types';
+
+export function createPaidServices(): PaidServices {
+  return {};
+}

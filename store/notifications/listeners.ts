@@ -1,0 +1,3 @@
+import type { StartListening } from '../state';
+
+export function listenForNotificationWork(_startListening: StartListening): void {}

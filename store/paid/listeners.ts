@@ -1,0 +1,3 @@
+import type { StartListening } from '../state';
+
+export function listenForPaidWork(_startListening: StartListening): void {}

@@ -1,0 +1,50 @@
+import { dayOf } from '@/domain/days';
+import { undoChange } from '@/domain/undo';
+import type { Objection, Rule, RuleContext } from '@/types/rule.types';
+import type { CommitOptions, SaveFailure } from '@/types/storage.types';
+import { diarySaved } from './diarySlice';
+import { catchUpWithStorage } from './lifecycle';
+import { selectFormats } from './selectors';
+import type { AppThunk } from './state';
+
+export interface Saved {
+  kind: 'saved';
+  /** The record that was added or changed. */
+  id?: string;
+  /** Saving this rule takes the change back. */
+  undo: Rule;
+}
+
+export type SaveResult = Saved | Objection | { kind: 'failed'; reason: SaveFailure };
+
+export function ruleContext(): AppThunk<RuleContext> {
+  return (_dispatch, getState, services) => {
+    const now = services.now();
+    return {
+      today: dayOf(now),
+      now: now.toISOString(),
+      notation: selectFormats(getState()).notation,
+      newId: services.newId,
+    };
+  };
+}
+
+/** The one way to change the diary: rule, then storage, then Redux. Saves run one at a time. */
+export function save(rule: Rule, options?: CommitOptions): AppThunk<Promise<SaveResult>> {
+  return (dispatch, _getState, { repository }) =>
+    repository.exclusively(async (): Promise<SaveResult> => {
+      const before = await dispatch(catchUpWithStorage());
+      if (!before) return { kind: 'failed', reason: 'locked' };
+
+      const outcome = rule(before, dispatch(ruleContext()));
+      if (outcome.kind !== 'accepted') return outcome;
+
+      const after = outcome.diary;
+      if (after !== before || options?.replaced) {
+        const reason = await repository.commit(after, options);
+        if (reason) return { kind: 'failed', reason };
+        dispatch(diarySaved(after));
+      }
+      return { kind: 'saved', id: outcome.id, undo: undoChange(before, after) };
+    });
+}

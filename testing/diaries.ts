@@ -1,0 +1,70 @@
+// Builds diaries and backups for tests. Rows take any of their fields; the rest is filled in.
+import { writeBackup } from '@/domain/backup/write';
+import { DEFAULT_SETTINGS } from '@/domain/diary';
+import type { Diary } from '@/types/diary.types';
+import { formatsFor } from '@/utils/formats';
+
+export const TODAY = '2026-06-15';
+export const NOW = '2026-06-15T10:00:00.000Z';
+export const BIKE_ID = 'bike-1';
+
+const STAMPS = { createdAt: '2026-01-01T00:00:00.000Z', updatedAt: '2026-01-01T00:00:00.000Z' };
+
+/** One bike, `BIKE_ID`, unless `bikes` lists others. A service lists `types`, or `items` with their texts. */
+export function diaryOf({
+  bike = {},
+  bikes = [bike],
+  services = [],
+  fills = [],
+  reminders = [],
+  settings = {},
+} = {}): Diary {
+  const owned = (prefix, defaults) => (row, index) => ({
+    id: `${prefix}-${index + 1}`,
+    bikeId: BIKE_ID,
+    ...defaults,
+    ...row,
+  });
+  const sessions = services.map(owned('service', { currency: 'EUR', types: ['oil'], ...STAMPS }));
+  return {
+    bikes: bikes.map((each, index) => ({
+      id: `bike-${index + 1}`,
+      name: index === 0 ? 'Street Triple' : `Bike ${index + 1}`,
+      inspectionCountry: 'NONE',
+      odoUnit: 'km',
+      reading: null,
+      ...STAMPS,
+      ...each,
+    })),
+    serviceSessions: sessions.map(({ types, items, ...session }) => session),
+    serviceItems: sessions.flatMap(({ id, types, items = types.map((type) => ({ type })) }) =>
+      items.map((item) => ({ id: `${id}-${item.type}`, sessionId: id, ...item })),
+    ),
+    fuelEntries: fills.map(owned('fill', { currency: 'EUR', fullTank: true })),
+    reminders: reminders.map(owned('reminder', { kind: 'custom', title: 'Oil change' })),
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+  };
+}
+
+export function backupTextOf(diary: Diary): string {
+  return writeBackup(diary, { now: NOW, today: TODAY });
+}
+
+let lastId = 0;
+
+export function contextOf({ locale = 'en-GB', ...overrides } = {}) {
+  return {
+    today: TODAY,
+    now: NOW,
+    notation: formatsFor(locale).notation,
+    newId: () => `id-${++lastId}`,
+    ...overrides,
+  };
+}
+
+/** The diary after a rule that must accept. */
+export function after(diary: Diary, rule, context = contextOf()): Diary {
+  const outcome = rule(diary, context);
+  if (outcome.kind !== 'accepted') throw new Error(`The rule did not accept: ${JSON.stringify(outcome)}`);
+  return outcome.diary;
+}

@@ -1,0 +1,42 @@
+// The real store and repository over in-memory services.
+import { startRuntime } from '@/app/runtime';
+import { createMemoryFileServices } from '@/platform/files/memory';
+import { createMemoryImportServices } from '@/platform/import/memory';
+import { createMemoryNotificationServices } from '@/platform/notifications/memory';
+import { createMemoryPaidServices } from '@/platform/paid/memory';
+import { storageEntriesFor } from '@/scripts/storageEntries';
+import { createDrafts } from '@/storage/drafts';
+import { createMemoryStore } from '@/storage/memoryStore';
+import { createRepository } from '@/storage/repository';
+import { NOW, backupTextOf } from './diaries';
+
+let lastId = 0;
+
+/** Starts on `diary`, or again on the `entries` of an earlier run. Any service can be replaced. */
+export async function startTestRuntime({
+  diary = undefined,
+  entries = new Map(),
+  locale = 'en-GB',
+  ...overrides
+} = {}) {
+  if (diary) {
+    const stored = await storageEntriesFor(backupTextOf(diary), { paid: diary.settings.isPro });
+    for (const [key, value] of Object.entries(stored)) entries.set(key, value);
+  }
+  const storage = createMemoryStore(entries);
+  const runtime = startRuntime({
+    repository: createRepository(storage),
+    drafts: createDrafts(storage),
+    now: () => new Date(NOW),
+    newId: () => `made-${++lastId}`,
+    phoneLocale: () => ({ tags: [locale], currency: 'EUR' }),
+    haptic: () => undefined,
+    ...createMemoryNotificationServices(),
+    ...createMemoryPaidServices(storage),
+    ...createMemoryFileServices(),
+    ...createMemoryImportServices(),
+    ...overrides,
+  });
+  await runtime.started;
+  return { ...runtime, entries, storage, diary: () => runtime.store.getState().diary.current };
+}

@@ -1,0 +1,83 @@
+import { weakMapMemoize } from 'reselect';
+import { noonOf } from '@/domain/days';
+import { fromTenths } from '@/domain/distance';
+import type { OdoUnit } from '@/types/bike.types';
+import type { DateOrder, Day, DecimalText, Notation, Tenths, Timestamp } from '@/types/common.types';
+import type { Money } from '@/types/service.types';
+
+/** Display in one locale. It may round what it shows, and never changes what is stored. */
+export interface Formats {
+  locale: string;
+  notation: Notation;
+  /** With exactly `decimals` decimals, or with as many as a typed number has. */
+  number(value: DecimalText | number, decimals?: number): string;
+  /** A reading as typed, or a computed distance, with its unit. */
+  distance(value: DecimalText | Tenths, unit: OdoUnit): string;
+  money(money: Money): string;
+  /** Totals in several currencies, side by side. */
+  totals(totals: readonly Money[]): string;
+  date(day: Day, style?: DateStyle): string;
+  instant(timestamp: Timestamp): string;
+}
+
+const DATE_STYLES = {
+  short: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { weekday: 'short', day: 'numeric', month: 'long', year: 'numeric' },
+  digits: { day: '2-digit', month: '2-digit', year: 'numeric' },
+  month: { month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  withTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+/** Read off formatted samples, since Hermes on iOS has no `formatToParts`. */
+function notationFrom(sampleNumber: string, sampleDate: string): Notation {
+  const marks = sampleNumber.replace(/\d/g, '');
+  const dateOrder: DateOrder = sampleDate.startsWith('2033')
+    ? 'ymd'
+    : sampleDate.startsWith('11')
+      ? 'mdy'
+      : 'dmy';
+  return {
+    decimalMark: marks.slice(-1),
+    groupMark: marks.slice(0, 1),
+    dateOrder,
+    dateMark: /[./-]/.exec(sampleDate)?.[0] ?? '/',
+  };
+}
+
+export const formatsFor = weakMapMemoize((locale: string): Formats => {
+  // Making an Intl formatter costs fifty times as much as using one.
+  const numberFormat = weakMapMemoize(
+    (decimals: number, currency?: string) =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+        ...(currency && { style: 'currency', currency }),
+      }),
+  );
+  const dateFormat = weakMapMemoize(
+    (style: DateStyle) => new Intl.DateTimeFormat(locale, DATE_STYLES[style]),
+  );
+
+  const number: Formats['number'] = (value, decimals = String(value).split('.')[1]?.length ?? 0) =>
+    numberFormat(decimals).format(Number(value));
+  const money: Formats['money'] = ({ amount, currency }) => numberFormat(2, currency).format(Number(amount));
+  const date: Formats['date'] = (day, style = 'short') => dateFormat(style).format(noonOf(day));
+  let notation: Notation | undefined;
+
+  return {
+    locale,
+    get notation() {
+      return (notation ??= notationFrom(number('1234567.5'), date('2033-11-22', 'digits')));
+    },
+    number,
+    distance: (value, unit) =>
+      `${number(typeof value === 'number' ? fromTenths(value) : value)}\u00a0${unit}`,
+    money,
+    totals: (totals) => totals.map(money).join(' + '),
+    date,
+    instant: (timestamp) => dateFormat('withTime').format(new Date(timestamp)),
+  };
+});
