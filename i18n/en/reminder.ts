@@ -1,4 +1,5 @@
 export const reminder = {
+  notification: { channel: 'Reminders and backups' },
   reminderProblem: {
     needsTrigger: 'Give a due date, a due odometer or both.',
   },

@@ -1,5 +1,107 @@
-import type { NotificationServices } from '@/types/notification.types';
+import {
+  AndroidImportance,
+  SchedulableTriggerInputTypes,
+  addNotificationResponseReceivedListener,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationPermissionsStatus,
+  type NotificationRequest,
+  type NotificationResponse,
+} from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { i18n } from '@/i18n';
+import type { NotificationPermission, NotificationServices, TimedMessage } from '@/types/notification.types';
+
+const channelId = 'diary';
+
+// Android 13 calls a permission that was never asked for "denied", and only `canAskAgain` tells them apart.
+function permissionOf({
+  granted,
+  canAskAgain,
+  status,
+}: NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return canAskAgain && status !== 'denied' ? 'undetermined' : 'denied';
+}
+
+// Each system reports a trigger in a shape of its own, so the time also travels in the message's data.
+function timedMessagesIn({
+  identifier,
+  content: { title, body, data },
+}: NotificationRequest): TimedMessage[] {
+  const { at, bikeId } = (data ?? {}) as Partial<TimedMessage>;
+  return at === undefined ? [] : [{ id: identifier, title: title ?? '', body: body ?? '', bikeId, at }];
+}
 
 export function createNotificationServices(): NotificationServices {
-  return {};
+  let preparedFor: string | undefined;
+
+  /** Android needs the channel before it asks, and without a handler nothing shows while the app is open. */
+  async function prepare(): Promise<void> {
+    const name = i18n.t('notification.channel');
+    if (preparedFor === name) return;
+    setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    if (Platform.OS === 'android')
+      await setNotificationChannelAsync(channelId, { name, importance: AndroidImportance.HIGH });
+    preparedFor = name;
+  }
+
+  return {
+    notifier: {
+      async permission() {
+        const permission = permissionOf(await getPermissionsAsync());
+        if (permission === 'granted') await prepare();
+        return permission;
+      },
+      async requestPermission() {
+        await prepare();
+        return permissionOf(await requestPermissionsAsync());
+      },
+      openSettings: () => Linking.openSettings(),
+      async show({ id, title, body, bikeId }) {
+        if (!(await getPermissionsAsync()).granted) return;
+        await prepare();
+        await scheduleNotificationAsync({
+          identifier: id,
+          content: { title, body, sound: true, data: { bikeId } },
+          trigger: { channelId },
+        });
+      },
+      async schedule({ id, title, body, bikeId, at }) {
+        await prepare();
+        await scheduleNotificationAsync({
+          identifier: id,
+          content: { title, body, sound: true, data: { bikeId, at } },
+          trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId },
+        });
+      },
+      cancel: (id) => cancelScheduledNotificationAsync(id),
+      pending: async () => (await getAllScheduledNotificationsAsync()).flatMap(timedMessagesIn),
+      onTap(listener) {
+        const report = (response: NotificationResponse | null): void => {
+          if (!response) return;
+          clearLastNotificationResponse();
+          const bikeId = response.notification.request.content.data?.bikeId;
+          if (typeof bikeId === 'string') listener(bikeId);
+        };
+        const subscription = addNotificationResponseReceivedListener(report);
+        report(getLastNotificationResponse());
+        return () => subscription.remove();
+      },
+    },
+  };
 }
