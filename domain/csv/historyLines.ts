@@ -1,0 +1,51 @@
+import type { Bike } from '@/types/bike.types';
+import type { Timestamp } from '@/types/common.types';
+import type { HistoryLine, Job } from '@/types/csv.types';
+import type { Records } from '@/types/diary.types';
+import { SERVICE_TYPES, type ServiceItem } from '@/types/service.types';
+import { rowsOfBike } from '../diary';
+import { totalAt } from '../odometer/totals';
+import { itemsOf, sortNewestFirst } from '../service/history';
+
+/** One job a type, as the form shows them: a restored service may hold a type twice, or none. */
+function jobsOf(items: readonly ServiceItem[]): Job[] {
+  const jobs: Job[] = [];
+  for (const type of SERVICE_TYPES) {
+    const ofType = items.filter((item) => item.type === type);
+    if (ofType.length === 0) continue;
+    const textOf = (field: 'label' | 'detail'): string | undefined =>
+      ofType.flatMap((item) => item[field] || []).join(', ') || undefined;
+    jobs.push({ type, label: type === 'other' ? textOf('label') : undefined, detail: textOf('detail') });
+  }
+  return jobs.length > 0 ? jobs : [{ type: 'other' }];
+}
+
+/** A bike's services, fill-ups and replaced odometers, oldest first. */
+export function historyLinesOf(records: Records, bike: Bike): HistoryLine[] {
+  const placed = (line: HistoryLine, createdAt?: Timestamp) => ({
+    line,
+    date: line.date,
+    total: totalAt(bike, line),
+    createdAt,
+  });
+  const rows = [
+    ...(bike.replacements ?? []).map(({ date, newOdo, oldOdo, sameDayOdo, createdAt }) =>
+      placed({ kind: 'replacement', date, odo: newOdo, oldOdo, sameDayOdo }, createdAt),
+    ),
+    ...rowsOfBike(records.serviceSessions, bike.id).map((session) => {
+      const { date, odo, cost, currency, workshop, notes } = session;
+      const jobs = jobsOf(itemsOf(records, session.id));
+      return placed({ kind: 'service', date, odo, cost, currency, workshop, notes, jobs }, session.createdAt);
+    }),
+    ...rowsOfBike(records.fuelEntries, bike.id).map((fillUp) => {
+      const { date, odo, cost, currency, notes, litres, fullTank, missedPrevious } = fillUp;
+      return placed(
+        { kind: 'fuel', date, odo, cost, currency, notes, litres, fullTank, missedPrevious },
+        fillUp.createdAt,
+      );
+    }),
+  ];
+  return sortNewestFirst(rows)
+    .reverse()
+    .map(({ line }) => line);
+}
