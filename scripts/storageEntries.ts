@@ -1,6 +1,7 @@
 import { readBackup } from '@/domain/backup/read';
 import { restoredDiary } from '@/domain/backup/restore';
 import { EMPTY_DIARY } from '@/domain/diary';
+import { STAND_IN_KEY } from '@/platform/paid/standInBilling';
 import { createMemoryStore } from '@/storage/memoryStore';
 import { createRepository } from '@/storage/repository';
 
@@ -19,5 +20,7 @@ export async function storageEntriesFor(
   const phone = { ...EMPTY_DIARY, settings: { ...EMPTY_DIARY.settings, isPro: paid } };
   const failure = await repository.commit(restoredDiary(phone, backup));
   if (failure) throw new Error(`The diary was not stored: ${failure}`);
+  // Without the purchase in the stand-in store, the app would see a refund at start.
+  if (paid) entries.set(STAND_IN_KEY, 'owned');
   return Object.fromEntries(entries);
 }

@@ -1,1 +1,15 @@
-export type PaidServices = object;
+import type { Billing } from './billing.types';
+
+export type SecretName = 'purchaseToken' | 'driveRefreshToken';
+
+/** The phone's secure storage, which no backup or export reads. */
+export interface Secrets {
+  read(name: SecretName): Promise<string | null>;
+  write(name: SecretName, value: string): Promise<void>;
+  forget(name: SecretName): Promise<void>;
+}
+
+export interface PaidServices {
+  billing: Billing;
+  secrets: Secrets;
+}

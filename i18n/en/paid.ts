@@ -1,1 +1,30 @@
-export const paid = {};
+export const paid = {
+  upgrade: {
+    title: 'Full version',
+    bikes: 'Unlimited bikes',
+    bikesHint: 'The free version holds one active bike.',
+    inspections: 'Inspection reminders',
+    inspectionsHint: 'ITV, TÜV, CT, Revisione and MOT, with the date worked out for you.',
+    export: 'PDF and CSV export',
+    exportHint: 'A bike’s whole history, ready for its buyer.',
+    backup: 'Google Drive backup',
+    backupHint: 'In your own Drive, ready for your next phone.',
+    once: 'Pay once. No subscription.',
+    price: '{{price}}, paid once. No subscription.',
+    buy: 'Buy',
+    restore: 'Restore purchase',
+    owned: 'The full version is unlocked. Thank you!',
+    noCharge: 'This is a test store: no money is charged.',
+    standIn: 'What the test store answers',
+    standInState: { notOwned: 'Not owned', owned: 'Owned', pending: 'Pending', error: 'Error' },
+    step: {
+      waiting: 'Waiting for the store…',
+      pending: 'Your payment is pending. The full version unlocks once the store confirms it.',
+      cancelled: 'Cancelled. Nothing has changed.',
+      notOwned: 'The store found no purchase. Check that you are signed in with the account that paid.',
+      unreachable: 'The store could not be reached. Check your connection and try again.',
+      refused: 'The store refused the purchase. Check your store account and payment method.',
+      notStored: 'Your purchase is safe, but this phone could not save it. Free some space, then restore it.',
+    },
+  },
+};

@@ -1,0 +1,2 @@
+// A browser has no store.
+export { createStandInBilling as createBilling } from './standInBilling';
