@@ -1,6 +1,9 @@
 /** At three bytes a character, this stays under the 2 MB that Android can read back as one value. */
 export const MAX_PART_LENGTH = 500_000;
 
+/** A newly cut part has room for its rows to be edited. */
+const CUT_LENGTH = 0.9 * MAX_PART_LENGTH;
+
 /** A run of a document's rows, stored as one JSON array under a number that is never used again. */
 export interface Part {
   number: number;
@@ -17,12 +20,23 @@ export interface NewPart {
 function cut(rows: readonly unknown[]): NewPart[] {
   if (rows.length === 0) return [];
   const text = JSON.stringify(rows);
-  if (text.length <= MAX_PART_LENGTH || rows.length === 1) return [{ rows, length: text.length, text }];
-  const size = Math.floor(rows.length / Math.ceil(text.length / MAX_PART_LENGTH)) || 1;
-  const count = Math.floor(rows.length / size);
-  return Array.from({ length: count }, (_, index) =>
-    rows.slice(Math.round((index * rows.length) / count), Math.round(((index + 1) * rows.length) / count)),
-  ).flatMap(cut);
+  if (text.length <= MAX_PART_LENGTH) return [{ rows, length: text.length, text }];
+
+  // Rows differ a hundredfold in length, so only cutting by length keeps the parts few.
+  const texts = rows.map((row) => JSON.stringify(row));
+  const starts: number[] = [];
+  let filled = Infinity;
+  texts.forEach(({ length }, index) => {
+    if (filled + length > CUT_LENGTH) {
+      starts.push(index);
+      filled = 0;
+    }
+    filled += length + 1;
+  });
+  return starts.map((start, index) => {
+    const partText = `[${texts.slice(start, starts[index + 1]).join()}]`;
+    return { rows: rows.slice(start, starts[index + 1]), length: partText.length, text: partText };
+  });
 }
 
 function standsAt(part: Part, rows: readonly unknown[], start: number): boolean {

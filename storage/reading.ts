@@ -26,6 +26,12 @@ function parse(text: string | null): unknown {
   }
 }
 
+/** A document that a head left out would open as empty, and the next save would remove its parts. */
+function listsEveryDocument({ version, documents, next, keepBelow = 1 }: Head): boolean {
+  if (Object.keys(documents).length === 0) return next === keepBelow;
+  return version < FORMAT_VERSION || RECORD_KINDS.every((kind) => kind in documents);
+}
+
 export function parseHead(text: string | null): Head {
   const head = parse(text);
   if (!isObject(head) || !Number.isInteger(head.version)) throw new UnopenableError('damaged');
@@ -33,6 +39,7 @@ export function parseHead(text: string | null): Head {
   const listsParts = isObject(head.documents) && Object.values(head.documents).every(Array.isArray);
   if (Number(head.version) < 1 || !listsParts || !Number.isInteger(head.next))
     throw new UnopenableError('damaged');
+  if (!listsEveryDocument(head as unknown as Head)) throw new UnopenableError('damaged');
   return head as unknown as Head;
 }
 
@@ -60,7 +67,8 @@ export async function readDiary(
     name,
     ([] as unknown[]).concat(...parts.map(({ rows }) => rows)),
   ]);
-  const documents = migrate(Object.fromEntries(stored) as Documents, contents.version);
+  // A diary that was never saved has no documents for a step to work on.
+  const documents: Documents = stored.length > 0 ? migrate(Object.fromEntries(stored), contents.version) : {};
   const records = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, documents[kind] ?? []]));
   const settings = { ...DEFAULT_SETTINGS, ...(documents.settings?.[0] as object | undefined) };
   return { diary: { ...records, settings } as unknown as Diary, parts: Object.fromEntries(read) };

@@ -65,12 +65,13 @@ export function createRepository(store: KeyValueStore, lock: Lock = (task) => ta
   async function sweep(): Promise<void> {
     try {
       const head = parseHead(await store.getItem(HEAD_KEY));
-      const listings = [head, await readReplaced(head)].flatMap((each) =>
-        Object.values(each?.documents ?? {}),
-      );
+      const replaced = await readReplaced(head).catch(() => undefined);
+      const listings = [head, replaced].flatMap((each) => Object.values(each?.documents ?? {}));
       const kept = new Set([head.replaced, ...listings.flat()]);
+      // Where the replaced diary's list cannot be read, any part older than that list may be on it.
+      const keepBelow = Math.max(head.keepBelow ?? 0, replaced ? 0 : (head.replaced ?? 0));
       for (const number of partNumbersIn(await store.getAllKeys())) {
-        if (number >= (head.keepBelow ?? 0) && !kept.has(number)) await store.removeItem(partKey(number));
+        if (number >= keepBelow && !kept.has(number)) await store.removeItem(partKey(number));
       }
     } catch {
       // Unlisted parts only take up room.
