@@ -2,13 +2,11 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogHost, ToastHost } from '@/components/main/shared';
 import { PaletteContext } from '@/hooks/usePalette';
 import { PALETTES } from '@/utils/palette';
-import { paperLookFor } from '@/utils/paperLook';
 import { AppNavigator } from './AppNavigator';
 import { CrashGuard } from './CrashGuard';
 import type { Runtime } from './runtime';
@@ -32,17 +30,15 @@ export function App({ runtime, ready }: { runtime: Runtime; ready: Promise<unkno
   return (
     <Provider store={runtime.store}>
       <PaletteContext value={PALETTES[scheme]}>
-        <ThemeProvider theme={paperLookFor(scheme)}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
-            <StatusBar style="auto" />
-            <DialogHost>
-              <CrashGuard>
-                <AppNavigator services={runtime.services} />
-              </CrashGuard>
-            </DialogHost>
-            <ToastHost />
-          </SafeAreaProvider>
-        </ThemeProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
+          <StatusBar style="auto" />
+          <DialogHost>
+            <CrashGuard>
+              <AppNavigator services={runtime.services} />
+            </CrashGuard>
+          </DialogHost>
+          <ToastHost />
+        </SafeAreaProvider>
       </PaletteContext>
     </Provider>
   );

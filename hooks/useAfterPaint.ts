@@ -1,17 +1,9 @@
 import { useEffect, useState } from 'react';
+import { whenIdle } from '@/utils/idle';
 
-/** False for a screen's first frame and true from then on, so that slow extras never delay that frame. */
+/** False for a component's first frames and true from then on, so that slow extras never delay them. */
 export function useAfterPaint(): boolean {
   const [isPainted, setPainted] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setPainted(true), 50);
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+  useEffect(() => whenIdle(() => setPainted(true)), []);
   return isPainted;
 }

@@ -52,7 +52,6 @@ const dark: Palette = {
 };
 
 export const PALETTES = { light, dark };
-export type Scheme = keyof typeof PALETTES;
 
 /** Each carries a white icon, in both schemes. */
 export const BIKE_FILLS: Record<BikeColour, string> = {

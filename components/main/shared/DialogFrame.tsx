@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '@/hooks/usePalette';
 import { GAP, GUTTER } from '@/utils/metrics';
 import { AppText } from './AppText';
+import { PaperLook } from './PaperLook';
 
 interface DialogFrameProps {
   title: string;
@@ -27,15 +28,17 @@ export function DialogFrame({ title, onDismiss, footer, children }: DialogFrameP
     >
       <View style={[styles.scrim, { paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }]}>
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
-        <Surface mode="flat" elevation={3} style={styles.dialog}>
-          <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
-          <View style={styles.footer}>{footer}</View>
-        </Surface>
+        <PaperLook>
+          <Surface mode="flat" elevation={3} style={styles.dialog}>
+            <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {children}
+            </ScrollView>
+            <View style={styles.footer}>{footer}</View>
+          </Surface>
+        </PaperLook>
       </View>
     </Modal>
   );

@@ -14,6 +14,7 @@ import { hideToast } from '@/utils/toast';
 import { ActionButton } from './ActionButton';
 import { layout } from './layout';
 import { Notice } from './Notice';
+import { PaperLook } from './PaperLook';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** Keeps the focused field, and the error beneath it, above the Save bar. */
@@ -56,7 +57,7 @@ export function FormScreen<Values>({
               action={{ label: t('form.discard'), onPress: () => form.restart() }}
             />
           )}
-          {children}
+          <PaperLook>{children}</PaperLook>
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: bottom }} style={[styles.bar, { paddingBottom: bottom + GAP }]}>
           {form.failure && <Notice tone="danger" text={form.failure} />}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/utils/metrics';
 import { layout } from './layout';
+import { PaperLook } from './PaperLook';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** A screen that scrolls beneath its header. */
@@ -16,7 +17,7 @@ export function Page({ children, ...header }: ScreenHeaderProps & { children: Re
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: GUTTER + (header.isHome ? 0 : bottom) }]}
       >
-        {children}
+        <PaperLook>{children}</PaperLook>
       </ScrollView>
     </View>
   );

@@ -9,9 +9,9 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { SavedRecord } from '@/types/navigation.types';
 import { LIST_END } from '@/utils/metrics';
-import { SwipeArea } from './SwipeArea';
 
 const HIGHLIGHT_MS = 4000;
 
@@ -54,8 +54,9 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
     return () => clearTimeout(timer);
   }, [saved, isLoaded]);
 
+  // The gesture root stands here and not around the app, so that the Garage starts without it.
   return (
-    <SwipeArea>
+    <GestureHandlerRootView>
       <FlashList
         ref={list}
         data={rows}
@@ -67,7 +68,7 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
         contentContainerStyle={styles.content}
         {...options}
       />
-    </SwipeArea>
+    </GestureHandlerRootView>
   );
 }
 

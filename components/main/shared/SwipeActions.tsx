@@ -1,12 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { themed } from '@/hooks/usePalette';
-import { RADIUS } from '@/utils/metrics';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { SwipeContext, SwipePart } from './SwipePart';
 
 export interface SwipeActionsProps {
   /** The record's id: a list reuses a row for another record as it scrolls. */
@@ -24,65 +19,44 @@ function closeOthers(row: SwipeableMethods | null): void {
   if (row) openRows.add(row);
 }
 
+const renderEdit = (): ReactElement => <SwipePart part="edit" />;
+const renderDelete = (): ReactElement => <SwipePart part="delete" />;
+
 export function SwipeActions({ id, onEdit, onDelete, children }: SwipeActionsProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
-  const [swipedId, setSwipedId] = useState<string>();
-  const isSwiped = swipedId === id;
+  const [isSwiped, setSwiped] = useState(false);
 
   useEffect(() => {
-    if (swipedId !== undefined && !isSwiped) row.current?.reset();
-  }, [swipedId, isSwiped]);
+    if (row.current && openRows.delete(row.current)) row.current.close();
+  }, [id]);
 
-  const startSwipe = (): void => {
-    closeOthers(row.current);
-    setSwipedId(id);
+  const act = (action: 'edit' | 'delete'): void => {
+    closeOthers(null);
+    (action === 'edit' ? onEdit : onDelete)();
   };
 
-  // A closed row holds only the empty frames, so scrolling and screen readers skip the buttons.
-  const renderAction = (kind: 'edit' | 'delete', act: () => unknown): ReactElement => (
-    <View style={styles.frame}>
-      {isSwiped && (
-        <Tappable
-          aria-label={t(`common.${kind}`)}
-          style={[styles.action, styles[kind]]}
-          onPress={() => {
-            closeOthers(null);
-            act();
-          }}
-        >
-          <Icon name={kind === 'edit' ? 'pencil' : 'delete-outline'} tone="onFill" />
-          <AppText variant="label" tone="onFill" maxFontSizeMultiplier={1.1}>
-            {t(`common.${kind}`)}
-          </AppText>
-        </Tappable>
-      )}
-    </View>
-  );
-
+  // The record passes by context, so that reusing the row does not rebuild the swipeable's gestures.
   return (
-    <Swipeable
-      ref={row}
-      containerStyle={styles.swipeable}
-      overshootLeft={false}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableClose={() => setSwipedId(undefined)}
-      renderLeftActions={() => renderAction('edit', onEdit)}
-      renderRightActions={() => renderAction('delete', onDelete)}
-    >
-      <View pointerEvents={isSwiped ? 'box-only' : 'auto'}>{children}</View>
-    </Swipeable>
+    <SwipeContext value={{ content: children, isSwiped, act }}>
+      <Swipeable
+        ref={row}
+        containerStyle={styles.swipeable}
+        overshootLeft={false}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => {
+          closeOthers(row.current);
+          setSwiped(true);
+        }}
+        onSwipeableClose={() => setSwiped(false)}
+        renderLeftActions={renderEdit}
+        renderRightActions={renderDelete}
+      >
+        <SwipePart part="content" />
+      </Swipeable>
+    </SwipeContext>
   );
 }
 
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    swipeable: { overflow: 'visible' },
-    frame: { width: 104, paddingHorizontal: 4 },
-    action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS },
-    edit: { backgroundColor: palette.successFill },
-    delete: { backgroundColor: palette.dangerFill },
-  }),
-);
+const styles = StyleSheet.create({
+  swipeable: { overflow: 'visible' },
+});

@@ -1,25 +1,30 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { pauseIdleWork } from '@/utils/idle';
 import { GAP, GUTTER } from '@/utils/metrics';
 import { SwipeActions, type SwipeActionsProps } from './SwipeActions';
 
-/** Swipes need Reanimated, so a list turns them on once its first rows have painted. */
-export const SwipesReadyContext = createContext(false);
-
-interface SwipeRowProps extends Omit<SwipeActionsProps, 'children'> {
+interface SwipeRowProps extends SwipeActionsProps {
   /** An archived bike's rows do not swipe. */
   isReadOnly?: boolean;
-  children: ReactNode;
 }
 
 /** A row of a `RecordList`: swipe right to edit, left to delete. Both must also be reachable by tapping. */
 export function SwipeRow({ isReadOnly, children, ...actions }: SwipeRowProps): ReactElement {
-  const isReady = useContext(SwipesReadyContext);
+  // A swipeable costs several times its row, so the row paints first.
+  const isPainted = useAfterPaint();
   return (
-    <View style={styles.row}>
-      {isReady && !isReadOnly ? <SwipeActions {...actions}>{children}</SwipeActions> : children}
+    <View style={styles.row} onStartShouldSetResponderCapture={holdWhileTouched}>
+      {isPainted && !isReadOnly ? <SwipeActions {...actions}>{children}</SwipeActions> : children}
     </View>
   );
+}
+
+/** Wrapping a row mounts it anew, which would drop a tap that has begun. */
+function holdWhileTouched(): false {
+  pauseIdleWork();
+  return false;
 }
 
 const styles = StyleSheet.create({

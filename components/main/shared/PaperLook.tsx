@@ -1,18 +1,22 @@
-import { MD3DarkTheme, MD3LightTheme, configureFonts, type MD3Theme } from 'react-native-paper';
-import { weakMapMemoize } from 'reselect';
-import { FACES } from './metrics';
-import { PALETTES, type Scheme } from './palette';
+import type { ReactElement, ReactNode } from 'react';
+import { DefaultTheme, ThemeProvider, configureFonts } from 'react-native-paper';
+import { themed } from '@/hooks/usePalette';
+import { FACES } from '@/utils/metrics';
+import { PALETTES } from '@/utils/palette';
 
-/** Paper's theme in our colours, so that none of its purple shows. */
-export const paperLookFor = weakMapMemoize((scheme: Scheme): MD3Theme => {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const palette = PALETTES[scheme];
+/** Gives Paper our colours. Pages, forms and dialogs bring it, so that the Garage starts without Paper. */
+export function PaperLook({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeProvider theme={useLook()}>{children}</ThemeProvider>;
+}
+
+const useLook = themed((palette) => {
   const { raised } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: palette === PALETTES.dark,
     fonts: configureFonts({ config: { fontFamily: FACES.regular, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.accentText,
       onPrimary: palette.page,
       primaryContainer: palette.accentTint,
