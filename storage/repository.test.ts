@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_DIARY_LENGTH } from '@/domain/limits';
 import { TODAY, diaryOf } from '@/testing/diaries';
 import {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readBackup } from '@/domain/backup/read';
 import { restoredDiary } from '@/domain/backup/restore';
 import { archiveBike, deleteBike, unarchiveBike } from '@/domain/bike/garage';
