@@ -1,3 +1,27 @@
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useAppSelector } from '@/hooks/useStore';
+import { i18n } from '@/i18n';
+import { selectBike } from '@/store/selectors';
+import type { RootState } from '@/store/state';
 import type { Services } from '@/types/services.types';
+import { showToast } from '@/utils/toast';
+import { navigationRef } from './navigationRef';
 
-export function useNotificationTaps(_services: Services): void {}
+/** Opens a bike's Reminders tab when its notification is tapped. */
+export function useNotificationTaps({ notifier }: Services): void {
+  const store = useStore<RootState>();
+  const isPainted = useAfterPaint();
+  const isOpen = useAppSelector((state) => state.diary.status === 'open');
+
+  useEffect(() => {
+    // The phone holds on to the tap that started the app until the navigator is there to follow it.
+    if (!isPainted || !isOpen) return undefined;
+    return notifier.onTap((bikeId) => {
+      if (selectBike(store.getState(), bikeId))
+        navigationRef.navigate('Bike', { bikeId, screen: 'Reminders' }, { pop: true });
+      else showToast({ text: i18n.t('notification.bikeGone') });
+    });
+  }, [isPainted, isOpen, notifier, store]);
+}

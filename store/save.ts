@@ -1,9 +1,11 @@
 import { dayOf } from '@/domain/days';
+import { noteCrossings } from '@/domain/reminder/crossings';
 import { undoChange } from '@/domain/undo';
 import type { Objection, Rule, RuleContext } from '@/types/rule.types';
 import type { CommitOptions, SaveFailure } from '@/types/storage.types';
 import { diarySaved } from './diarySlice';
 import { catchUpWithStorage } from './lifecycle';
+import { thresholdsCrossed } from './notifications/slice';
 import { selectFormats } from './selectors';
 import type { AppThunk } from './state';
 
@@ -36,14 +38,17 @@ export function save(rule: Rule, options?: CommitOptions): AppThunk<Promise<Save
       const before = await dispatch(catchUpWithStorage());
       if (!before) return { kind: 'failed', reason: 'locked' };
 
-      const outcome = rule(before, dispatch(ruleContext()));
+      const context = dispatch(ruleContext());
+      const outcome = rule(before, context);
       if (outcome.kind !== 'accepted') return outcome;
 
-      const after = outcome.diary;
+      // Any rule may bring a reading, and its stamp belongs in the same commit so that Undo takes both back.
+      const { diary: after, crossings } = noteCrossings(before, outcome.diary, context);
       if (after !== before || options?.replaced) {
         const reason = await repository.commit(after, options);
         if (reason) return { kind: 'failed', reason };
         dispatch(diarySaved(after));
+        if (crossings.length > 0) dispatch(thresholdsCrossed(crossings));
       }
       return { kind: 'saved', id: outcome.id, undo: undoChange(before, after) };
     });

@@ -1,4 +1,4 @@
-/** `unsupported` is the browser, which cannot notify while the app is closed. */
+/** While `undetermined` the system may still ask. `unsupported` is a browser, which cannot notify. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
 export interface PhoneMessage {

@@ -1,14 +1,20 @@
 import type { Day } from '@/types/common.types';
 import type { Records } from '@/types/diary.types';
 import type { Reminder, ReminderState } from '@/types/reminder.types';
+import { standingsOf } from './standing';
 
 /** The reminders as a backup lists them, each with its state on `today`. */
 export function remindersForBackup(
   records: Records,
-  _today: Day,
+  today: Day,
 ): (Omit<Reminder, 'done'> & { state: ReminderState })[] {
+  const states = new Map(
+    records.bikes.flatMap((bike) =>
+      standingsOf(records, bike, today).map(({ id, state }) => [id, state] as const),
+    ),
+  );
   return records.reminders.map(({ done, ...reminder }) => ({
     ...reminder,
-    state: done ? 'done' : 'upcoming',
+    state: states.get(reminder.id) ?? 'upcoming',
   }));
 }

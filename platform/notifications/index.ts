@@ -21,14 +21,10 @@ import type { NotificationPermission, NotificationServices, TimedMessage } from 
 
 const channelId = 'diary';
 
-// Android 13 calls a permission that was never asked for "denied", and only `canAskAgain` tells them apart.
-function permissionOf({
-  granted,
-  canAskAgain,
-  status,
-}: NotificationPermissionsStatus): NotificationPermission {
+// Android 13 reports "denied" before it has ever asked, so what counts is whether it may still ask.
+function permissionOf({ granted, canAskAgain }: NotificationPermissionsStatus): NotificationPermission {
   if (granted) return 'granted';
-  return canAskAgain && status !== 'denied' ? 'undetermined' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 // Each system reports a trigger in a shape of its own, so the time also travels in the message's data.

@@ -1,9 +1,32 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Crossing } from '@/domain/reminder/crossings';
+import type { NotificationPermission } from '@/types/notification.types';
 
-export type NotificationState = object;
+export interface NotificationState {
+  /** Unknown until the app has been shown. */
+  permission?: NotificationPermission;
+  /** The phone refused part of the last reconciling. */
+  hasFailed: boolean;
+}
+
+const initialState: NotificationState = { hasFailed: false };
 
 export const notificationSlice = createSlice({
   name: 'notifications',
-  initialState: {} as NotificationState,
-  reducers: {},
+  initialState,
+  reducers: {
+    permissionRead(state, { payload }: PayloadAction<NotificationPermission>) {
+      state.permission = payload;
+    },
+    reconcileEnded(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasFailed = payload.hasFailed;
+    },
+  },
 });
+
+export const { permissionRead, reconcileEnded } = notificationSlice.actions;
+
+/** The rider has answered the system's question. */
+export const permissionAnswered = createAction('notifications/permissionAnswered');
+
+export const thresholdsCrossed = createAction<Crossing[]>('notifications/thresholdsCrossed');

@@ -1,6 +1,70 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, Strip, layout } from '@/components/main/shared';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Bike } from '@/types/bike.types';
+import { dotted } from '@/utils/describe';
+import { describeStanding } from '@/utils/describeReminder';
+import { GAP } from '@/utils/metrics';
+import { STATE_LOOKS } from './stateLooks';
+import { useStandings } from './useStandings';
+import { useWording } from './useWording';
 
-export function DueStrip(_props: { bike: Bike }): ReactElement | null {
-  return null;
+/** The strip draws all its cards at once, so the rest wait on the Reminders tab. */
+const MOST_CARDS = 8;
+
+/** What is overdue or due soon, above the history. A card leads to its row on the Reminders tab. */
+export function DueStrip({ bike }: { bike: Bike }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const wording = useWording(bike);
+  const { t } = wording;
+  const due = useStandings(bike).filter(({ state }) => state === 'overdue' || state === 'dueSoon');
+  if (due.length === 0) return null;
+  const firstLeftOut = due[MOST_CARDS];
+
+  const show = (id: string): void =>
+    navigation.navigate('Bike', { bikeId: bike.id, screen: 'Reminders', params: { saved: { id } } });
+
+  return (
+    <Strip title={t('reminder.stripTitle')}>
+      {due.slice(0, MOST_CARDS).map((standing) => {
+        const { id, state, reminder } = standing;
+        const { icon, tone, tint } = STATE_LOOKS[state];
+        const when = describeStanding(standing, wording);
+        return (
+          <Card
+            key={id}
+            testID="due-card"
+            aria-label={dotted(reminder.title, t(`reminder.state.${state}`), when)}
+            tint={tint}
+            onPress={() => show(id)}
+            style={styles.card}
+          >
+            <AppText variant="label" numberOfLines={1} style={styles.title}>
+              {reminder.title}
+            </AppText>
+            <View style={[layout.row, styles.when]}>
+              <Icon name={icon} size={14} tone={tone} />
+              <AppText variant="detail" tone={tone}>
+                {when}
+              </AppText>
+            </View>
+          </Card>
+        );
+      })}
+      {firstLeftOut && (
+        <Card onPress={() => show(firstLeftOut.id)} style={styles.card}>
+          <AppText variant="label" tone="accent">
+            {t('reminder.more', { number: due.length - MOST_CARDS })}
+          </AppText>
+        </Card>
+      )}
+    </Strip>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center', paddingHorizontal: GAP, paddingVertical: 6, gap: 2 },
+  title: { maxWidth: 260 },
+  when: { gap: 4 },
+});

@@ -1,5 +1,25 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton, AppText, FieldGroup, Icon, layout } from '@/components/main/shared';
+import { useAppSelector } from '@/hooks/useStore';
+import { usePermissionAction } from './usePermissionAction';
 
 export function NotificationStatus(): ReactElement | null {
-  return null;
+  const { t } = useTranslation();
+  const permission = useAppSelector((state) => state.notifications.permission);
+  const action = usePermissionAction();
+  if (!permission) return null;
+
+  return (
+    <FieldGroup label={t('notification.title')} hint={t(`notification.meaning.${permission}`)}>
+      <View style={[layout.spread, layout.fill]}>
+        <View style={[layout.row, layout.shrink]}>
+          <Icon name={permission === 'granted' ? 'bell-outline' : 'bell-off-outline'} />
+          <AppText style={layout.shrink}>{t(`notification.status.${permission}`)}</AppText>
+        </View>
+        {action && <ActionButton look="outlined" {...action} />}
+      </View>
+    </FieldGroup>
+  );
 }

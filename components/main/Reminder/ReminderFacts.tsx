@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, layout } from '@/components/main/shared';
+import { isLocked } from '@/domain/reminder/standing';
+import { useDiary } from '@/hooks/useStore';
+import type { Bike } from '@/types/bike.types';
+import type { Standing } from '@/types/reminder.types';
+import { dotted } from '@/utils/describe';
+import { describeCountdown, describeDuePoint, describeRepeat } from '@/utils/describeReminder';
+import { STATE_LOOKS } from './stateLooks';
+import { useWording } from './useWording';
+
+/** A reminder in words: its state, how far away it is, and how it repeats. */
+export function ReminderFacts({ bike, standing }: { bike: Bike; standing: Standing }): ReactElement {
+  const diary = useDiary();
+  const wording = useWording(bike);
+  const { t, formats, unit } = wording;
+  const { reminder, state, countdowns, due } = standing;
+  const { title, done, doneOn, doneOdo, linkedType, paused } = reminder;
+  const { icon, tone } = STATE_LOOKS[state];
+
+  const duePoint = describeDuePoint(due, wording);
+  const details = done
+    ? [dotted(doneOn && formats.date(doneOn), doneOdo && formats.distance(doneOdo, unit))]
+    : [
+        duePoint && t('reminder.due', { due: duePoint }),
+        describeRepeat(reminder, wording),
+        linkedType && t('reminder.linkedTo', { type: t(`serviceType.${linkedType}`) }),
+        isLocked(reminder, diary) ? t('reminder.locked') : paused && t('reminder.paused'),
+      ];
+
+  return (
+    <>
+      <View style={layout.spread}>
+        <AppText variant="strong" style={styles.title}>
+          {title}
+        </AppText>
+        <View style={[layout.row, styles.state]}>
+          <Icon name={icon} size={16} tone={tone} />
+          <AppText variant="label" tone={tone} style={layout.shrink}>
+            {t(`reminder.state.${state}`)}
+          </AppText>
+        </View>
+      </View>
+      {countdowns.length > 0 && (
+        <AppText>{dotted(...countdowns.map((countdown) => describeCountdown(countdown, wording)))}</AppText>
+      )}
+      {details.filter(Boolean).map((detail, index) => (
+        <AppText key={index} variant="detail" tone="muted">
+          {detail}
+        </AppText>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  state: { gap: 4, maxWidth: '100%' },
+});

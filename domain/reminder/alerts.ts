@@ -1,0 +1,72 @@
+import { set } from 'date-fns/set';
+import type { Bike } from '@/types/bike.types';
+import type { Day } from '@/types/common.types';
+import type { Diary } from '@/types/diary.types';
+import type { Reminder } from '@/types/reminder.types';
+import { dayOf, noonOf, plusDays } from '../days';
+import { rowsOfBike } from '../diary';
+import { DUE_SOON_DAYS, mayNotify } from './standing';
+
+/** Starts the id of every reminder's notification, which sets them apart from the app's others. */
+export const ALERT_PREFIX = 'reminder/';
+
+/** iOS keeps 64 pending notifications and drops the rest. */
+export const MAX_ALERTS = 60;
+
+export interface Alert {
+  id: string;
+  kind: 'advance' | 'dueDay';
+  at: number;
+  bike: Bike;
+  reminder: Reminder;
+  dueDate: Day;
+}
+
+function nineOClock(day: Day): number {
+  return set(noonOf(day), { hours: 9 }).getTime();
+}
+
+/** 30 days before, or for a reminder set after that, the first 09:00 since it was set. */
+function advanceDayOf({ armedAt }: Reminder, dueDate: Day): Day {
+  const regular = plusDays(dueDate, -DUE_SOON_DAYS);
+  const armed = new Date(armedAt ?? 0);
+  if (armed.getTime() < nineOClock(regular)) return regular;
+  const day = dayOf(armed);
+  return armed.getTime() < nineOClock(day) ? day : plusDays(day, 1);
+}
+
+function alertsOf(reminder: Reminder, bike: Bike, today: Day): Alert[] {
+  const { dueDate } = reminder;
+  if (!dueDate || dueDate < today) return [];
+  const alertOn = (kind: Alert['kind'], day: Day): Alert => ({
+    id: `${ALERT_PREFIX}${reminder.id}/${kind}/${day}`,
+    kind,
+    at: nineOClock(day),
+    bike,
+    reminder,
+    dueDate,
+  });
+  const advanceDay = advanceDayOf(reminder, dueDate);
+  const hasAdvance = advanceDay >= today && advanceDay < dueDate;
+  return [...(hasAdvance ? [alertOn('advance', advanceDay)] : []), alertOn('dueDay', dueDate)];
+}
+
+/**
+ * The soonest notifications that should be scheduled at `now`. Those of earlier today are `lapsed`:
+ * never to be scheduled, but not to be cancelled either, since a dozing phone delivers late.
+ */
+export function planAlerts(diary: Diary, now: Date): { coming: Alert[]; lapsed: Alert[] } {
+  const today = dayOf(now);
+  const alerts = diary.bikes.flatMap((bike) =>
+    rowsOfBike(diary.reminders, bike.id)
+      .filter((reminder) => mayNotify(reminder, bike, diary))
+      .flatMap((reminder) => alertsOf(reminder, bike, today)),
+  );
+  return {
+    coming: alerts
+      .filter(({ at }) => at > now.getTime())
+      .sort((one, other) => one.at - other.at)
+      .slice(0, MAX_ALERTS),
+    lapsed: alerts.filter(({ at }) => at <= now.getTime()),
+  };
+}

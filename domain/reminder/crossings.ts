@@ -1,0 +1,55 @@
+import type { Bike } from '@/types/bike.types';
+import type { Diary } from '@/types/diary.types';
+import type { Countdown, Reminder } from '@/types/reminder.types';
+import type { RuleContext } from '@/types/rule.types';
+import { findById, rowsOfBike, sameRecords } from '../diary';
+import { currentReadingOf } from '../odometer/totals';
+import { URGENCY, dateCountdown, distanceCountdown, mayNotify } from './standing';
+
+/** A saved reading has made a reminder due soon, or overdue. */
+export interface Crossing {
+  bike: Bike;
+  reminder: Reminder;
+  countdown: Countdown;
+}
+
+/**
+ * Finds the thresholds that a save's readings crossed, and stamps their reminders so that each notifies
+ * once. Rows that the save itself wrote are left out, so a new reminder or a restore raises nothing.
+ */
+export function noteCrossings(
+  before: Diary,
+  after: Diary,
+  { today, now }: Pick<RuleContext, 'today' | 'now'>,
+): { diary: Diary; crossings: Crossing[] } {
+  const crossings: Crossing[] = [];
+  if (sameRecords(before, after)) return { diary: after, crossings };
+  const stamped = new Map<Reminder, Reminder>();
+  const untouched = new Set(before.reminders);
+
+  for (const bike of after.bikes) {
+    const watched = rowsOfBike(after.reminders, bike.id).filter(
+      (reminder) =>
+        reminder.dueOdo !== undefined && untouched.has(reminder) && mayNotify(reminder, bike, after),
+    );
+    const bikeBefore = watched.length > 0 && findById(before.bikes, bike.id);
+    if (!bikeBefore) continue;
+
+    for (const reminder of watched) {
+      const was = distanceCountdown(reminder, bikeBefore, currentReadingOf(before, bikeBefore));
+      const countdown = distanceCountdown(reminder, bike, currentReadingOf(after, bike));
+      const state = countdown?.state ?? 'upcoming';
+      const notifiedState = state === 'upcoming' ? undefined : state;
+      const [reached, told] = [URGENCY[state], URGENCY[reminder.notifiedState ?? 'upcoming']];
+      // A mistyped reading was corrected, and the real crossing is still to come.
+      if (reached < told) stamped.set(reminder, { ...reminder, notifiedState });
+      if (!countdown || reached <= Math.max(told, URGENCY[was?.state ?? 'upcoming'])) continue;
+      // "In 300 km" would be false comfort when the date has already passed.
+      if (URGENCY[dateCountdown(reminder, today)?.state ?? 'upcoming'] > reached) continue;
+      stamped.set(reminder, { ...reminder, notifiedState, notifiedAt: now });
+      crossings.push({ bike, reminder, countdown });
+    }
+  }
+  if (stamped.size === 0) return { diary: after, crossings };
+  return { diary: { ...after, reminders: after.reminders.map((row) => stamped.get(row) ?? row) }, crossings };
+}

@@ -1,0 +1,76 @@
+import { ALERT_PREFIX, planAlerts, type Alert } from '@/domain/reminder/alerts';
+import type { Crossing } from '@/domain/reminder/crossings';
+import { i18n } from '@/i18n';
+import type { TimedMessage } from '@/types/notification.types';
+import { describeCountdown } from '@/utils/describeReminder';
+import type { Formats } from '@/utils/formats';
+import { selectDiary, selectFormats, selectToday } from '../selectors';
+import type { AppThunk } from '../state';
+import { permissionRead, reconcileEnded } from './slice';
+
+function messageOf({ id, kind, at, bike, reminder, dueDate }: Alert, formats: Formats): TimedMessage {
+  const when =
+    kind === 'dueDay'
+      ? i18n.t('reminder.dueToday')
+      : i18n.t('notification.dueOn', { date: formats.date(dueDate) });
+  const body = i18n.t('notification.body', { bike: bike.name, when });
+  return { id, at, title: reminder.title, body, bikeId: bike.id };
+}
+
+function isSame(one: TimedMessage, other?: TimedMessage): boolean {
+  return one.at === other?.at && one.title === other.title && one.body === other.body;
+}
+
+/** Resolves to whether the phone took every change. One that it refuses does not hold up the rest. */
+function applyPlan(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { notifier, now }) => {
+    const permission = await notifier.permission();
+    dispatch(permissionRead(permission));
+    if (permission === 'unsupported') return true;
+    const pending = (await notifier.pending()).filter(({ id }) => id.startsWith(ALERT_PREFIX));
+
+    const state = getState();
+    // A diary that cannot be opened is not an empty one.
+    if (state.diary.status !== 'open') return true;
+    const { coming, lapsed } = planAlerts(selectDiary(state), now());
+    const wanted = new Map(coming.map((alert) => [alert.id, messageOf(alert, selectFormats(state))]));
+    const kept = new Set(lapsed.map(({ id }) => id));
+    for (const message of pending) if (isSame(message, wanted.get(message.id))) kept.add(message.id);
+
+    const stale = pending.filter(({ id }) => !kept.has(id));
+    const missing = permission === 'granted' ? [...wanted.values()].filter(({ id }) => !kept.has(id)) : [];
+    const results = [
+      ...(await Promise.allSettled(stale.map(({ id }) => notifier.cancel(id)))),
+      ...(await Promise.allSettled(missing.map((message) => notifier.schedule(message)))),
+    ];
+    return results.every(({ status }) => status === 'fulfilled');
+  };
+}
+
+/** Makes the phone's scheduled notifications match the reminders. It never rejects. */
+export function reconcileNotifications(): AppThunk {
+  return async (dispatch) => {
+    const isComplete = await dispatch(applyPlan()).catch(() => false);
+    dispatch(reconcileEnded({ hasFailed: !isComplete }));
+  };
+}
+
+export function announceCrossings(crossings: readonly Crossing[]): AppThunk {
+  return async (_dispatch, getState, { notifier }) => {
+    const wording = { t: i18n.t, formats: selectFormats(getState()), today: selectToday(getState()) };
+    // The rider is in the app, where the new state shows even if the phone refuses the message.
+    await Promise.allSettled(
+      crossings.map(({ bike, reminder, countdown }) =>
+        notifier.show({
+          id: `${ALERT_PREFIX}${reminder.id}/odometer`,
+          title: reminder.title,
+          body: i18n.t('notification.body', {
+            bike: bike.name,
+            when: describeCountdown(countdown, { ...wording, unit: bike.odoUnit }),
+          }),
+          bikeId: bike.id,
+        }),
+      ),
+    );
+  };
+}
