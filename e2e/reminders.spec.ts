@@ -1,0 +1,107 @@
+import { diaryOf } from '@/testing/diaries';
+import { expect, test } from './fixtures';
+
+const SERVICED = { services: [{ date: '2026-02-10', odo: '6200' }] };
+
+async function openReminders(rider) {
+  await rider.openBike();
+  await rider.tap('Reminders', 'tab');
+}
+
+test('shows what is due in the garage, above the history and on the tab, and follows the day', async ({
+  rider,
+  page,
+}) => {
+  const reminders = [
+    { title: 'Insurance', dueDate: '2026-07-10' },
+    { title: 'Brake fluid', dueDate: '2026-07-16' },
+    { title: 'Chain', dueOdo: '6520' },
+    { title: 'Coolant', dueDate: '2026-06-03' },
+  ];
+  await rider.start(diaryOf({ ...SERVICED, reminders }));
+  await expect(rider.rows('garage-card')).toContainText('Coolant · 12 days overdue');
+  await expect(rider.rows('overdue-badge')).toHaveText('1 overdue');
+  await rider.openBike();
+  await expect(rider.rows('due-card')).toHaveCount(3);
+  await rider.tap(/^Chain · Due soon/);
+  await expect(rider.text('cannot notify you while it is closed')).toBeVisible();
+  await expect
+    .poll(() => rider.listed('reminder-row'))
+    .toEqual(
+      [
+        /^Coolant.*Overdue/,
+        /^Chain.*Due soon in 320 km/,
+        /^Insurance.*Due soon in 25 days/,
+        /^Brake fluid.*Upcoming/,
+      ].map((row) => expect.stringMatching(row)),
+    );
+
+  await page.clock.setSystemTime('2026-06-15T22:01:00Z');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(rider.rows('reminder-row').filter({ hasText: 'Brake fluid' })).toContainText('Due soon');
+});
+
+test('prefills a linked reminder, resets it with a service, and Undo takes both back', async ({ rider }) => {
+  await rider.start(diaryOf(SERVICED));
+  await openReminders(rider);
+  await rider.tap('Add reminder');
+  await rider.tap('Save');
+  await expect(rider.text('Give a due date, a due odometer or both.')).toBeVisible();
+  await rider.tap('Oil', 'radio');
+  await rider.fill({ 'Repeat every (months)': '6', 'Repeat every (km)': '5000' });
+  await expect(rider.field('Due date')).toHaveValue('10/08/2026');
+  await expect(rider.field('Due odometer')).toHaveValue('11200');
+  await rider.tap('Save');
+  await expect(rider.rows('reminder-row')).toContainText(/in 56 days · in 5,000\skm/);
+  const before = await rider.stored();
+
+  await rider.tap('Services', 'tab');
+  await rider.tap('Log service');
+  await rider.tap('Oil', 'checkbox');
+  await rider.fill({ Odometer: '9000' });
+  await rider.tap(/Next due/, 'checkbox');
+  await rider.tap(/Stays as it is/, 'checkbox');
+  await expect(rider.control('checkbox', /Next due: 15 Dec 2026 or 14,000/)).toBeChecked();
+  await rider.tap('Save');
+  await expect(rider.text('Service saved')).toBeVisible();
+  expect((await rider.stored()).reminders).toMatchObject([{ done: true }, { dueOdo: '14000' }]);
+  await rider.tap('Undo');
+  await expect.poll(() => rider.stored()).toEqual(before);
+});
+
+test('works out a Spanish bike’s ITV, and the next one after a pass', async ({ rider }) => {
+  const bike = { inspectionCountry: 'ES', firstRegistration: '2022-03-01' };
+  await rider.start(diaryOf({ ...SERVICED, bike, settings: { isPro: true } }));
+  await openReminders(rider);
+  await rider.tap('Add reminder');
+  await rider.tap('Inspection', 'radio');
+  await expect(rider.field('Due date')).toHaveValue('01/03/2026');
+  await expect(rider.text('ITV (Spain): 4 years after the first registration')).toBeVisible();
+  await rider.tap('Save');
+  await expect(rider.rows('reminder-row')).toContainText(/ITV.*Overdue.*1 Mar 2026/);
+
+  await rider.tap('Mark done');
+  await expect(rider.field('Odometer')).toHaveValue('6200');
+  await rider.fill({ Date: '2026-04-14' });
+  await rider.tap('Save');
+  await expect
+    .poll(() => rider.listed('reminder-row'))
+    .toEqual([expect.stringMatching(/Upcoming.*14 Apr 2028/), expect.stringMatching(/Done.*14 Apr 2026/)]);
+});
+
+test('resumes after unarchiving, edits and deletes, and keeps inspections for the paid tier', async ({
+  rider,
+}) => {
+  await rider.start(diaryOf({ reminders: [{ dueDate: '2026-09-01', paused: true }] }));
+  await openReminders(rider);
+  await rider.tap('Resume');
+  await expect(rider.rows('reminder-row')).not.toContainText('Paused');
+  await rider.tap(/^Oil change/);
+  await rider.fill({ Title: 'Fork oil' });
+  await rider.tap('Save');
+  await rider.tap('Delete Fork oil');
+  await expect(rider.text('No reminders yet')).toBeVisible();
+  await rider.tap('Add reminder');
+  await rider.tap('Inspection', 'radio');
+  await expect(rider.button('Restore purchase')).toBeVisible();
+});
