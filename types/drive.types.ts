@@ -1,9 +1,70 @@
 import type { Timestamp } from './common.types';
 
+/** Why a call to Drive, or a backup, did not finish. */
+export type DriveFault =
+  | 'offline'
+  | 'timeout'
+  | 'connection'
+  | 'signIn'
+  | 'full'
+  | 'busy'
+  | 'server'
+  | 'refused'
+  | 'missing'
+  | 'checksum'
+  | 'oversized'
+  | 'interrupted'
+  | 'unexpected';
+
 /** This phone's own backup state, which no backup carries. */
 export interface BackupStatus {
   driveConnected: boolean;
   autoBackup: boolean;
   lastBackupAt?: Timestamp;
-  lastBackupError?: string;
+  /** Why the latest backup failed. The next one that succeeds takes it away. */
+  lastBackupError?: DriveFault;
+  lastBackupErrorAt?: Timestamp;
+  /** Stored before an upload and removed after it, so finding it at start means that the app was killed. */
+  backupStartedAt?: Timestamp;
+  /** A hash of the diary as last backed up or restored. A newly connected phone has none. */
+  backedUpHash?: string;
+}
+
+export interface DriveFile {
+  id: string;
+  name: string;
+  /** By Drive's clock, which is right even when the phone's is not. */
+  createdAt: Timestamp;
+  /** In bytes. */
+  size: number;
+  md5: string;
+}
+
+/** The app's own hidden folder in the rider's Drive. A call that fails rejects with a `DriveError`. */
+export interface Drive {
+  /** `onProgress` gets the share sent so far, from 0 to 1. */
+  upload(name: string, text: string, onProgress: (share: number) => void): Promise<DriveFile>;
+  list(): Promise<DriveFile[]>;
+  download(file: DriveFile): Promise<string>;
+  delete(file: DriveFile): Promise<void>;
+}
+
+export interface DriveAccount {
+  /** False in a build that has no OAuth client id. */
+  isSetUp(): boolean;
+  /** Resolves to false when the rider closes or declines Google's page. */
+  signIn(): Promise<boolean>;
+  signOut(): Promise<void>;
+}
+
+export interface DriveSettings {
+  clientId: string;
+  redirectUri: string;
+  authorizationEndpoint: string;
+  tokenEndpoint: string;
+  apiOrigin: string;
+  /** For a small call. One that carries a file gets as much again for each megabyte. */
+  timeoutMs: number;
+  /** The longest wait before the first retry. It doubles for each further one. */
+  retryDelayMs: number;
 }

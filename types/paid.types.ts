@@ -1,4 +1,5 @@
 import type { Billing } from './billing.types';
+import type { Drive, DriveAccount } from './drive.types';
 
 export type SecretName = 'purchaseToken' | 'driveRefreshToken';
 
@@ -9,7 +10,20 @@ export interface Secrets {
   forget(name: SecretName): Promise<void>;
 }
 
+export interface Network {
+  isOnline(): Promise<boolean>;
+  /** Calls back once, when a connection returns. A later callback replaces an earlier one. */
+  onceOnline(callback: () => void): void;
+}
+
 export interface PaidServices {
   billing: Billing;
   secrets: Secrets;
+  drive: Drive;
+  driveAccount: DriveAccount;
+  network: Network;
+  /** Of the text's UTF-8 bytes, in hex, as Drive reports it. */
+  md5: (text: string) => Promise<string>;
+  /** Asks the phone to wake the app now and then for the daily backup, or to stop doing so. */
+  wantBackgroundSlots: (isWanted: boolean) => Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StandInState, StoreAnswer } from '@/types/billing.types';
+import type { DriveFault, DriveFile } from '@/types/drive.types';
 
 /** Where the rider's last Buy or Restore purchase stands. */
 export type PurchaseStep = 'idle' | 'waiting' | 'notStored' | StoreAnswer['kind'];
@@ -10,13 +11,27 @@ export interface Offer {
   standIn?: StandInState;
 }
 
+export type BackupWork = { stage: 'preparing' | 'uploading' | 'tidying'; share: number };
+
+/** The one thing that the app is doing with Drive. */
+export type DriveWork =
+  BackupWork | { stage: 'connecting' | 'disconnecting' } | { stage: 'downloading'; fileId: string };
+
+/** Neither field is there while the list loads. */
+export interface BackupListing {
+  files?: DriveFile[];
+  fault?: DriveFault;
+}
+
 export interface PaidState {
   /** A new object for each step, so that a slow check can tell that it has been overtaken. */
   purchase: { step: PurchaseStep };
   offer: Offer;
+  work?: DriveWork;
+  listing: BackupListing;
 }
 
-const initialState: PaidState = { purchase: { step: 'idle' }, offer: {} };
+const initialState: PaidState = { purchase: { step: 'idle' }, offer: {}, listing: {} };
 
 export const paidSlice = createSlice({
   name: 'paid',
@@ -28,7 +43,13 @@ export const paidSlice = createSlice({
     offerLoaded: (state, { payload }: PayloadAction<Offer>) => {
       state.offer = payload;
     },
+    workMoved: (state, { payload }: PayloadAction<DriveWork | undefined>) => {
+      state.work = payload;
+    },
+    listingChanged: (state, { payload }: PayloadAction<BackupListing>) => {
+      state.listing = payload;
+    },
   },
 });
 
-export const { purchaseMoved, offerLoaded } = paidSlice.actions;
+export const { purchaseMoved, offerLoaded, workMoved, listingChanged } = paidSlice.actions;

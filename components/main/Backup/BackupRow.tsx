@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, AppText, Card, layout } from '@/components/main/shared';
+import { useAppSelector, useFormats } from '@/hooks/useStore';
+import type { DriveFile } from '@/types/drive.types';
+
+export function BackupRow({ file, onRestore }: { file: DriveFile; onRestore: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const work = useAppSelector((state) => state.paid.work);
+  const time = formats.instant(file.createdAt);
+  const isDownloading = work?.stage === 'downloading' && work.fileId === file.id;
+  const size = t('backup.kilobytes', { number: formats.number(Math.ceil(file.size / 1000)) });
+
+  return (
+    <Card testID="backup-row" style={[layout.spread, styles.row]}>
+      <View style={layout.shrink}>
+        <AppText variant="label">{time}</AppText>
+        <AppText aria-live="polite" variant="detail" tone="muted">
+          {isDownloading ? t('backup.stage.downloading') : size}
+        </AppText>
+      </View>
+      <ActionButton
+        look="plain"
+        label={t('backup.restore')}
+        aria-label={t('backup.restoreOf', { time })}
+        disabled={work !== undefined}
+        onPress={onRestore}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 6, paddingRight: 6 },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/main/shared';
+import { useDialog } from '@/hooks/useDialog';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { disconnectDrive } from '@/store/paid/connection';
+import { useReport } from './useReport';
+
+export function DisconnectButton(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showDialog = useDialog();
+  const report = useReport();
+  const isBusy = useAppSelector((state) => state.paid.work !== undefined);
+
+  const disconnect = async (): Promise<void> => {
+    const isSure = await showDialog({
+      title: t('backup.disconnectTitle'),
+      message: t('backup.disconnectText'),
+      choices: [{ value: true, label: t('backup.disconnectConfirm'), look: 'danger' }],
+    });
+    if (isSure) report(await dispatch(disconnectDrive()));
+  };
+
+  return (
+    <ActionButton look="outlined" label={t('backup.disconnect')} disabled={isBusy} onPress={disconnect} />
+  );
+}

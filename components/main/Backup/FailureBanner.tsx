@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@/components/main/shared';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { describeFailure } from '@/store/paid/describeFailure';
+import type { DriveFault } from '@/types/drive.types';
+import { GAP, GUTTER } from '@/utils/metrics';
+
+export function FailureBanner({ fault }: { fault: DriveFault }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.banner}>
+      <Notice
+        tone={fault === 'offline' ? 'warning' : 'danger'}
+        icon="cloud-off-outline"
+        text={describeFailure(fault, t)}
+        action={{ label: t('backup.open'), onPress: () => navigation.navigate('Backup') }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: GUTTER, paddingBottom: GAP },
+});

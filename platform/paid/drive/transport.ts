@@ -1,0 +1,96 @@
+import { backOff } from 'exponential-backoff';
+import * as v from 'valibot';
+import { DriveError, faultOf } from '@/domain/drive/faults';
+import type { DriveFault, DriveSettings } from '@/types/drive.types';
+
+export interface AccessTokens {
+  /** The token in use, which is fetched first if there is none. */
+  current(): Promise<string>;
+  renew(): Promise<string>;
+}
+
+export interface Call {
+  url: string;
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  headers?: Record<string, string>;
+  body?: string | Uint8Array<ArrayBuffer>;
+  /** How much the call carries in either direction, which lengthens its time-out. */
+  bytes?: number;
+}
+
+export interface Reply {
+  status: number;
+  headers: Headers;
+  text: string;
+}
+
+export interface Transport {
+  /** One try, with one renewal of a token that Drive turns down. */
+  send(call: Call): Promise<Reply>;
+  /** Tries `attempt` again, after longer and longer waits, while its fault may pass. */
+  persist<Result>(attempt: () => Promise<Result>): Promise<Result>;
+}
+
+/** Drive's answer to a piece of an upload that is not the last. */
+export const RESUME_INCOMPLETE = 308;
+
+const PASSING: readonly DriveFault[] = ['busy', 'server', 'connection'];
+const ATTEMPTS = 4;
+
+const errorSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ error: v.object({ errors: v.array(v.object({ reason: v.string() })) }) }),
+);
+
+function faultIn({ status, text }: Reply): DriveFault {
+  const parsed = v.safeParse(errorSchema, text);
+  const reason = parsed.success ? parsed.output.error.errors[0]?.reason : undefined;
+  if (reason === 'storageQuotaExceeded') return 'full';
+  if (status === 401 || reason === 'insufficientPermissions') return 'signIn';
+  if (status === 429 || /^(userRate|rate|daily)LimitExceeded$/.test(reason ?? '')) return 'busy';
+  if (status === 404) return 'missing';
+  return status >= 500 ? 'server' : 'refused';
+}
+
+/** A reply's JSON. Anything else, such as a hotspot's login page, is a fault. */
+export function readReply<Output>(schema: v.GenericSchema<unknown, Output>, { text }: Reply): Output {
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  if (!parsed.success) throw new DriveError('server');
+  return parsed.output;
+}
+
+export function createTransport({ timeoutMs, retryDelayMs }: DriveSettings, tokens: AccessTokens): Transport {
+  async function fetchAs(token: string, { url, headers, bytes = 0, ...call }: Call): Promise<Reply> {
+    const signal = AbortSignal.timeout(Math.ceil(timeoutMs * (1 + bytes / 1e6)));
+    try {
+      const response = await fetch(url, {
+        ...call,
+        headers: { ...headers, Authorization: `Bearer ${token}` },
+        credentials: 'omit',
+        signal,
+      });
+      // The body is read here, so that the time-out covers it too.
+      return { status: response.status, headers: response.headers, text: await response.text() };
+    } catch {
+      throw new DriveError(signal.aborted ? 'timeout' : 'connection');
+    }
+  }
+
+  return {
+    async send(call) {
+      let reply = await fetchAs(await tokens.current(), call);
+      if (reply.status === 401) reply = await fetchAs(await tokens.renew(), call);
+      if (reply.status < 300 || reply.status === RESUME_INCOMPLETE) return reply;
+      throw new DriveError(faultIn(reply));
+    },
+
+    persist: (attempt) =>
+      backOff(attempt, {
+        numOfAttempts: ATTEMPTS,
+        startingDelay: retryDelayMs,
+        jitter: 'full',
+        retry: (error) => PASSING.includes(faultOf(error)),
+      }),
+  };
+}
