@@ -1,4 +1,5 @@
-import type { Day, DecimalText, Timestamp } from './common.types';
+import type { Day, DecimalText, Tenths, Timestamp } from './common.types';
+import type { ReadingForm } from './odometer.types';
 
 export const FUEL_UNITS = ['litresPer100Km', 'kmPerLitre', 'mpgUk', 'mpgUs'] as const;
 export type FuelUnit = (typeof FUEL_UNITS)[number];
@@ -16,4 +17,43 @@ export interface FuelEntry {
   missedPrevious?: boolean;
   notes?: string;
   createdAt?: Timestamp;
+}
+
+export interface FuelForm extends ReadingForm {
+  litres: string;
+  cost: string;
+  currency: string;
+  fullTank: boolean;
+  missedPrevious: boolean;
+  notes: string;
+}
+
+/** Fuel burnt over a distance. Both are whole numbers above zero, so sums of them are exact. */
+export interface FuelUse {
+  millilitres: number;
+  distance: Tenths;
+}
+
+/** A stored entry, placed on the bike's total distance. */
+export interface FillUp {
+  id: string;
+  date: Day;
+  total: Tenths;
+  createdAt?: Timestamp;
+  entry: FuelEntry;
+  /** The full-to-full interval that this fill-up closes, if it closes one that counts. */
+  interval?: FuelUse;
+}
+
+export interface FuelMonth {
+  firstDay: Day;
+  /** Of the intervals that closed in this month. */
+  use?: FuelUse;
+}
+
+export interface FuelYear {
+  average: FuelUse;
+  /** Oldest first. */
+  months: FuelMonth[];
+  unusualCount: number;
 }

@@ -1,5 +1,71 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  CostField,
+  DateField,
+  FormScreen,
+  NumberField,
+  OdometerField,
+  SwitchRow,
+  TextField,
+} from '@/components/main/shared';
+import { findById } from '@/domain/diary';
+import { fuelFormOf } from '@/domain/fuel/form';
+import { saveFillUp } from '@/domain/fuel/rules';
+import { useShowSaved } from '@/hooks/useAppNavigation';
+import { useForm } from '@/hooks/useForm';
+import { useAppSelector, useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { selectCurrency } from '@/store/selectors';
+import type { ScreenProps } from '@/types/navigation.types';
+import { LITRE } from '@/utils/describeFuel';
+import { useFuelActions } from './useFuelActions';
 
-export function FuelFormScreen(): ReactElement | null {
-  return null;
+export function FuelFormScreen({ route, navigation }: ScreenProps<'FuelForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { bikeId, entryId } = route.params;
+  const bike = useBike(bikeId);
+  const { fuelEntries } = useDiary();
+  const { notation } = useFormats();
+  const blank = { date: useToday(), currency: useAppSelector(selectCurrency) };
+  const actions = useFuelActions(bikeId);
+  const showSaved = useShowSaved();
+
+  const form = useForm({
+    draftKey: `${bikeId}/fuel/${entryId ?? 'new'}`,
+    initial: () => fuelFormOf(findById(fuelEntries, entryId) ?? blank, notation),
+    rule: (values, confirmed) => saveFillUp(bikeId, entryId, values, confirmed),
+    savedText: t('fuel.saved'),
+    onSaved: ({ id }) => showSaved(bikeId, 'Fuel', id),
+  });
+  const { values, field, change } = form;
+
+  return (
+    <FormScreen title={t(entryId ? 'fuel.editTitle' : 'fuel.newTitle')} subtitle={bike.name} form={form}>
+      <DateField label={t('form.date')} {...field('date', 'odo')} />
+      <OdometerField form={form} bike={bike} unit={bike.odoUnit} {...field('odo', 'litres')} />
+      <NumberField label={t('fuel.litres')} suffix={LITRE} {...field('litres', 'cost')} />
+      <CostField currency={field('currency')} {...field('cost')} />
+      <SwitchRow
+        label={t('fuel.fullTank')}
+        value={values.fullTank}
+        onChange={(fullTank) => change({ fullTank })}
+      />
+      <SwitchRow
+        label={t('fuel.missed')}
+        hint={t('fuel.missedHint')}
+        value={values.missedPrevious}
+        onChange={(missedPrevious) => change({ missedPrevious })}
+      />
+      <TextField label={t('form.notes')} multiline {...field('notes')} />
+      {entryId && (
+        <ActionButton
+          label={t('common.delete')}
+          icon="delete-outline"
+          look="danger"
+          onPress={async () => (await actions.remove(entryId)) && navigation.goBack()}
+        />
+      )}
+    </FormScreen>
+  );
 }

@@ -1,6 +1,54 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyNote, FloatingAction, RecordList, layout } from '@/components/main/shared';
+import { fillUpsOf } from '@/domain/fuel/fillUps';
+import { fuelYearOf } from '@/domain/fuel/year';
+import { useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
 import type { BikeTabProps } from '@/types/navigation.types';
+import { consumptionScale } from '@/utils/describeFuel';
+import { FillUpRow } from './FillUpRow';
+import { FuelSummary } from './FuelSummary';
+import { useFuelActions } from './useFuelActions';
 
-export function FuelTab(_props: BikeTabProps): ReactElement | null {
-  return null;
+export function FuelTab({ bikeId, saved }: BikeTabProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const diary = useDiary();
+  const today = useToday();
+  const bike = useBike(bikeId);
+  const actions = useFuelActions(bikeId);
+
+  const fillUps = fillUpsOf(diary, bike);
+  const year = fuelYearOf(fillUps, today);
+  const scale = consumptionScale(diary.settings.fuelUnit, bike.odoUnit, t, formats);
+  const isActive = !bike.archivedAt;
+
+  return (
+    <View style={layout.fill}>
+      <RecordList
+        rows={fillUps}
+        saved={saved}
+        renderRow={(fillUp, isHighlighted) => (
+          <FillUpRow
+            bike={bike}
+            fillUp={fillUp}
+            average={year?.average}
+            scale={scale}
+            isHighlighted={isHighlighted}
+            actions={actions}
+          />
+        )}
+        ListHeaderComponent={<FuelSummary year={year} scale={scale} odoUnit={bike.odoUnit} />}
+        ListEmptyComponent={
+          <EmptyNote
+            icon="gas-station"
+            title={t('fuel.empty')}
+            text={isActive ? t('fuel.emptyHint') : undefined}
+          />
+        }
+      />
+      {isActive && <FloatingAction label={t('fuel.log')} onPress={() => actions.openForm()} />}
+    </View>
+  );
 }

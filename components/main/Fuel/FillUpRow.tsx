@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, FieldNote, SwipeRow, layout } from '@/components/main/shared';
+import { unusualExcess } from '@/domain/fuel/consumption';
+import { useFormats } from '@/hooks/useStore';
+import type { Bike } from '@/types/bike.types';
+import type { FillUp, FuelUse } from '@/types/fuel.types';
+import { dotted } from '@/utils/describe';
+import { describeLitres, type ConsumptionScale } from '@/utils/describeFuel';
+import { GAP } from '@/utils/metrics';
+import { UnusualNote } from './UnusualNote';
+import type { FuelActions } from './useFuelActions';
+
+interface FillUpRowProps {
+  bike: Bike;
+  fillUp: FillUp;
+  average?: FuelUse;
+  scale: ConsumptionScale;
+  isHighlighted: boolean;
+  actions: FuelActions;
+}
+
+export function FillUpRow({
+  bike,
+  fillUp,
+  average,
+  scale,
+  isHighlighted,
+  actions,
+}: FillUpRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { id, entry, interval } = fillUp;
+  const { cost, currency, notes } = entry;
+  const isReadOnly = bike.archivedAt !== undefined;
+  const excess = interval && average && unusualExcess(interval, average);
+  const restingTint = excess ? 'warning' : 'plain';
+  const edit = (): void => actions.openForm(id);
+
+  const tank = interval
+    ? t('fuel.over', {
+        consumption: scale.describe(interval),
+        distance: formats.distance(interval.distance, bike.odoUnit),
+      })
+    : dotted(
+        t(entry.fullTank ? 'fuel.fullTank' : 'fuel.partial'),
+        entry.missedPrevious && t('fuel.afterMissed'),
+      );
+
+  return (
+    <SwipeRow id={id} isReadOnly={isReadOnly} onEdit={edit} onDelete={() => actions.remove(id)}>
+      <Card
+        testID="fuel-row"
+        tint={isHighlighted ? 'accent' : restingTint}
+        onPress={isReadOnly ? undefined : edit}
+        style={styles.card}
+      >
+        <View style={layout.spread}>
+          <AppText variant="strong">{describeLitres(entry.litres, formats)}</AppText>
+          {cost !== undefined && (
+            <AppText variant="label">{formats.money({ amount: cost, currency })}</AppText>
+          )}
+        </View>
+        <AppText style={styles.line}>
+          {dotted(formats.date(entry.date), formats.distance(entry.odo, bike.odoUnit))}
+        </AppText>
+        <FieldNote hint={tank} />
+        {excess !== undefined && (
+          <UnusualNote text={t('fuel.unusual', { percent: formats.number(excess) })} />
+        )}
+        {notes ? (
+          // An archived bike has no form in which to read the rest of a note.
+          <AppText variant="detail" tone="muted" numberOfLines={isReadOnly ? undefined : 2}>
+            {notes}
+          </AppText>
+        ) : null}
+      </Card>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: GAP },
+  line: { fontSize: 14 },
+});

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { deleteFillUp } from '@/domain/fuel/rules';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useChange } from '@/hooks/useChange';
+
+export interface FuelActions {
+  /** Opens the form on the fill-up `entryId`, or on a new one. */
+  openForm: (entryId?: string) => void;
+  /** Asks nothing, since it offers Undo. */
+  remove: (id: string) => Promise<boolean>;
+}
+
+export function useFuelActions(bikeId: string): FuelActions {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const change = useChange();
+  return {
+    openForm: (entryId) => navigation.navigate('FuelForm', { bikeId, entryId }),
+    remove: (id) => change(() => deleteFillUp(bikeId, id), { done: t('fuel.deleted') }),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Notation } from '@/types/common.types';
+import type { FuelEntry, FuelForm } from '@/types/fuel.types';
+import { numberForInput } from '../numbers';
+import { readingFormOf } from '../odometer/entry';
+
+/** The form for a stored fill-up, or for a new one of which only the day and currency are known. */
+export function fuelFormOf(
+  entry: Pick<FuelEntry, 'date' | 'currency'> & Partial<FuelEntry>,
+  notation: Notation,
+): FuelForm {
+  return {
+    ...readingFormOf(entry, notation),
+    litres: numberForInput(entry.litres, notation),
+    cost: numberForInput(entry.cost, notation),
+    currency: entry.currency,
+    fullTank: entry.fullTank ?? true,
+    missedPrevious: entry.missedPrevious ?? false,
+    notes: entry.notes ?? '',
+  };
+}

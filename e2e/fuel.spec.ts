@@ -1,0 +1,83 @@
+import { NOW, diaryOf } from '@/testing/diaries';
+import { expect, test } from './fixtures';
+
+async function openFuel(rider, diary) {
+  await rider.start(diary);
+  await rider.openBike();
+  await rider.tap('Fuel', 'tab');
+}
+
+async function logFuel(rider, fields) {
+  await rider.tap('Log fuel');
+  await rider.fill(fields);
+  await rider.tap('Save');
+}
+
+test('fill-ups keep their digits, give the average, and can be edited and deleted', async ({
+  rider,
+  page,
+}) => {
+  const summary = rider.rows('fuel-summary');
+  await openFuel(rider, diaryOf());
+  await logFuel(rider, { Date: '01/06/2026', Odometer: '1000', Litres: '4.050', Cost: '12.10' });
+  await expect(rider.rows('fuel-row')).toHaveCount(1);
+  await expect(summary).toContainText('Not enough data');
+
+  await page.reload();
+  await rider.openBike();
+  await rider.tap('Fuel', 'tab');
+  await rider.rows('fuel-row').click();
+  await expect(rider.field('Cost')).toHaveValue('12.10');
+  await expect(rider.field('Litres')).toHaveValue('4.050');
+  await rider.tap('Back');
+
+  await logFuel(rider, { Odometer: '1200', Litres: '10' });
+  await expect(summary).toContainText('5.0 L/100 km');
+  await expect(rider.control('img', 'L/100 km by month. June 2026: 5.0 L/100 km')).toBeVisible();
+
+  await rider.button(/^10\sL/).click();
+  await rider.tap('Full tank', 'switch');
+  await rider.tap('Save');
+  await expect(summary).toContainText('Not enough data');
+
+  await rider.button(/Partial fill/).click();
+  await rider.tap('Delete');
+  await expect(rider.rows('fuel-row')).toHaveCount(1);
+  await rider.tap('Undo');
+  await expect(rider.rows('fuel-row')).toHaveCount(2);
+});
+
+test('an interval closed 13 months ago is not in the average, and a thirsty one is flagged', async ({
+  rider,
+}) => {
+  const fills = [
+    { date: '2025-05-01', odo: '800', litres: '9' },
+    { date: '2025-05-15', odo: '1000', litres: '4' },
+    { date: '2026-04-01', odo: '1400', litres: '18' },
+    { date: '2026-06-01', odo: '1500', litres: '7' },
+  ];
+  await openFuel(rider, diaryOf({ fills }));
+  await expect(rider.rows('fuel-summary')).toContainText('5.0 L/100 km');
+  await expect(rider.rows('fuel-row').filter({ hasText: 'Unusual' })).toHaveText([
+    /7\.0 L\/100 km.*40% more fuel/,
+  ]);
+
+  await rider.tap('Back');
+  await rider.tap('Settings', 'tab');
+  await rider.tap('km/L', 'radio');
+  await rider.tap('Garage', 'tab');
+  await rider.openBike();
+  await rider.tap('Fuel', 'tab');
+  await expect(rider.rows('fuel-summary')).toContainText('20.0 km/L');
+});
+
+test('an archived bike’s fill-ups can only be read', async ({ rider }) => {
+  await rider.start(
+    diaryOf({ bike: { archivedAt: NOW }, fills: [{ date: '2026-06-01', odo: '1000', litres: '9' }] }),
+  );
+  await rider.text(/Show archived/).click();
+  await rider.openBike();
+  await rider.tap('Fuel', 'tab');
+  await expect(rider.rows('fuel-row')).toContainText('1,000 km');
+  await expect(rider.button(/Log fuel|1,000/)).toHaveCount(0);
+});
