@@ -1,1 +1,53 @@
-export const exporting = {};
+export const exporting = {
+  exporting: {
+    format: 'Format',
+    formats: {
+      pdf: 'PDF',
+      csv: 'CSV',
+    },
+    formatHint: {
+      pdf: 'An A4 document to hand to a buyer or a workshop.',
+      csv: 'A table for a spreadsheet, with all costs, notes and fill-ups.',
+    },
+    from: 'From',
+    to: 'To',
+    rangeHint: 'Both days are included. Leave the dates empty for the whole history.',
+    endsBeforeStart: 'This is before the first day.',
+    parts: {
+      costs: 'Include costs',
+      notes: 'Include notes',
+      fuel: 'Include fuel',
+    },
+    withWorkshopNotes: 'The bike’s workshop notes too.',
+    share: 'Share',
+    preparing: 'Preparing the file…',
+    inBrowser: {
+      pdf: 'The browser’s print dialog opens, where you can save the document.',
+      csv: 'The browser downloads the file.',
+    },
+    failed:
+      'The file could not be made or shared. Free some space or choose a shorter period, and try again.',
+    fileWord: 'history',
+    pdf: {
+      title: 'Service history',
+      period: 'Period',
+      whole: 'Whole history',
+      since: 'From {{from}}',
+      until: 'Up to {{to}}',
+      between: '{{from}} to {{to}}',
+      readOn: '{{odo}} on {{date}}',
+      totalDistance: 'Total distance',
+      lastDoneInPeriod: 'Last done in this period',
+      job: 'Job',
+      details: 'Details',
+      noServices: 'No services are recorded for this period.',
+      totals: 'Service costs',
+      year: 'Year',
+      total: 'Total',
+      fuel: 'Fuel',
+      withoutCost: 'Services with no cost recorded: {{number}}',
+      averageConsumption: 'Average consumption',
+      source: 'From the owner’s own records in {{app}}, exported on {{date}}.',
+    },
+  },
+};

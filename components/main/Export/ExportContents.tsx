@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/main/shared';
+import { readRange } from '@/domain/export/request';
+import { selectionOf } from '@/domain/export/selection';
+import { useDiary, useFormats, useToday } from '@/hooks/useStore';
+import type { Bike } from '@/types/bike.types';
+import type { ExportForm } from '@/types/export.types';
+import { dotted } from '@/utils/describe';
+
+/** How many records the file will hold, so that a wrong range shows before the file is sent. */
+export function ExportContents({ bike, form }: { bike: Bike; form: ExportForm }): ReactElement | null {
+  const { t } = useTranslation();
+  const { notation } = useFormats();
+  const diary = useDiary();
+  const read = readRange(form, { notation, today: useToday() });
+  if (read.kind !== 'range') return null;
+
+  const { services, fillUps } = selectionOf(diary, bike, read.range);
+  return (
+    <AppText variant="strong" aria-live="polite">
+      {dotted(
+        t('history.count', { count: services.length }),
+        (form.format === 'csv' || form.fuel) && t('fuel.count', { count: fillUps.length }),
+      )}
+    </AppText>
+  );
+}

@@ -1,0 +1,70 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { FieldBinding } from '@/hooks/useForm';
+import { useAppDispatch } from '@/hooks/useStore';
+import { shareHistory, type ExportResult } from '@/store/export/shareHistory';
+import type { ExportForm } from '@/types/export.types';
+import { describeProblem } from '@/utils/describe';
+
+const WHOLE_HISTORY: ExportForm = { format: 'pdf', from: '', to: '', costs: true, notes: true, fuel: true };
+
+interface Export {
+  values: ExportForm;
+  change: (changes: Partial<ExportForm>) => void;
+  dateField: (name: 'from' | 'to') => FieldBinding;
+  isBusy: boolean;
+  hasFailed: boolean;
+  share: () => Promise<void>;
+}
+
+/** The Export screen's choices, and the sharing. A double tap shares once. */
+export function useExport(bikeId: string): Export {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [values, setValues] = useState(WHOLE_HISTORY);
+  const [result, setResult] = useState<ExportResult>();
+  const [isBusy, setBusy] = useState(false);
+  const isSharing = useRef(false);
+
+  const change = (changes: Partial<ExportForm>): void => {
+    setValues((last) => ({ ...last, ...changes }));
+    setResult(undefined);
+  };
+
+  const errorOf = (name: 'from' | 'to'): string | undefined => {
+    if (result?.kind === 'endsBeforeStart' && name === 'to') return t('exporting.endsBeforeStart');
+    const problem = result?.kind === 'invalid' ? result.problems[name] : undefined;
+    return problem && describeProblem(problem, t);
+  };
+
+  const share = async (): Promise<void> => {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    Keyboard.dismiss();
+    setResult(undefined);
+    setBusy(true);
+    // Writing a long history holds the thread, so the button first gets the chance to say so.
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    const outcome = await dispatch(shareHistory(bikeId, values));
+    isSharing.current = false;
+    setBusy(false);
+    setResult(outcome);
+    if (outcome.kind === 'refused' && outcome.reason === 'paidOnly') navigation.navigate('Upgrade');
+  };
+
+  return {
+    values,
+    change,
+    dateField: (name) => ({
+      value: values[name],
+      onChange: (text) => change({ [name]: text }),
+      error: errorOf(name),
+    }),
+    isBusy,
+    hasFailed: result?.kind === 'failed',
+    share,
+  };
+}

@@ -1,0 +1,31 @@
+import type { FileServices } from '@/types/files.types';
+
+export function createFileServices(): FileServices {
+  // A browser does not say when it has finished with an export, so each is kept until the next.
+  let downloadUrl: string | undefined;
+  let printFrame: HTMLIFrameElement | undefined;
+
+  return {
+    files: {
+      async shareCsv(fileName, text) {
+        if (downloadUrl) URL.revokeObjectURL(downloadUrl);
+        downloadUrl = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+        Object.assign(document.createElement('a'), { href: downloadUrl, download: fileName }).click();
+      },
+
+      async sharePdf(fileName, html) {
+        printFrame?.remove();
+        const frame = Object.assign(document.createElement('iframe'), { title: fileName, srcdoc: html });
+        printFrame = frame;
+        // Enough to print, and no script can run.
+        frame.setAttribute('sandbox', 'allow-modals allow-same-origin');
+        frame.style.cssText = 'position: fixed; top: 0; right: 100%; width: 210mm; visibility: hidden';
+        await new Promise((resolve) => {
+          frame.addEventListener('load', resolve, { once: true });
+          document.body.append(frame);
+        });
+        frame.contentWindow?.print();
+      },
+    },
+  };
+}

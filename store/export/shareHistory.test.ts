@@ -1,0 +1,59 @@
+import { BIKE_ID, NOW, diaryOf } from '@/testing/diaries';
+import { startTestRuntime } from '@/testing/runtime';
+import { shareHistory } from './shareHistory';
+
+const services = ['2026-02-28', '2026-03-01', '2026-03-31', '2026-04-01'].map((date, index) => ({
+  date,
+  odo: `${index + 1}000`,
+  notes: `visit-${index + 1}`,
+}));
+
+async function share(choices, { isPro = true, bike = {}, ...options } = {}) {
+  const runtime = await startTestRuntime({
+    diary: diaryOf({ bike, services, settings: { isPro } }),
+    ...options,
+  });
+  const form = { format: 'pdf', from: '', to: '', costs: true, notes: true, fuel: true, ...choices };
+  const result = await runtime.store.dispatch(shareHistory(BIKE_ID, form));
+  return { result, shared: runtime.services.files.shared };
+}
+
+describe.each(['csv', 'pdf'])('a %s', (format) => {
+  test('is refused on the free tier', async () => {
+    expect(await share({ format }, { isPro: false })).toEqual({
+      result: { kind: 'refused', reason: 'paidOnly' },
+      shared: [],
+    });
+  });
+
+  test('of an archived bike holds both ends of the range, and nothing beyond', async () => {
+    const { shared } = await share(
+      { format, from: '1/3/2026', to: '2026-03-31' },
+      { bike: { archivedAt: NOW } },
+    );
+    expect(shared.map(({ fileName }) => fileName)).toEqual([`street-triple-history-2026-06-15.${format}`]);
+    expect(shared[0].text.match(/visit-\d/g).sort()).toEqual(['visit-2', 'visit-3']);
+  });
+
+  test('that cannot be handed over is reported', async () => {
+    const fail = () => Promise.reject(new Error('No space left'));
+    expect((await share({ format }, { files: { shareCsv: fail, sharePdf: fail } })).result).toEqual({
+      kind: 'failed',
+    });
+  });
+});
+
+test.each([
+  [{ from: '31/02/2026' }, { kind: 'invalid', problems: { from: { code: 'noSuchDay' } } }],
+  [{ from: '2026-03-02', to: '2026-03-01' }, { kind: 'endsBeforeStart' }],
+])('the range %j shares nothing', async (range, result) => {
+  expect(await share(range)).toMatchObject({ result, shared: [] });
+});
+
+test.each([
+  ['../Große Ténéré: 700?', 'grosse-tenere-700-historie-2026-06-15.pdf'],
+  ['忍者', 'historie-2026-06-15.pdf'],
+])('%s gets a plain file name, in the app’s language', async (name, fileName) => {
+  const { shared } = await share({}, { bike: { name }, locale: 'de-DE' });
+  expect(shared).toEqual([{ fileName, text: expect.stringContaining('Wartungshistorie') }]);
+});

@@ -1,0 +1,54 @@
+import { combinedUse } from '@/domain/fuel/consumption';
+import { millilitresOf } from '@/domain/fuel/fillUps';
+import { totalsByCurrency } from '@/domain/money';
+import type { FillUp } from '@/types/fuel.types';
+import { dotted } from '../describe';
+import { consumptionScale, describeLitres } from '../describeFuel';
+import { aside, facts, section, table } from './blocks';
+import { costColumn, readingColumns } from './columns';
+import type { Content } from './markup';
+import type { Report } from './report';
+
+export function fuelSection(report: Report): Content {
+  const { diary, bike, fillUps, parts, t, formats } = report;
+  if (!parts.fuel || fillUps.length === 0) return false;
+
+  const entries = fillUps.map(({ entry }) => entry);
+  const scale = consumptionScale(diary.settings.fuelUnit, bike.odoUnit, t, formats);
+  const average = combinedUse(fillUps);
+  const litres = entries.reduce((sum, entry) => sum + millilitresOf(entry), 0) / 1000;
+  const summary = facts([
+    {
+      label: t('exporting.pdf.averageConsumption'),
+      value: average ? scale.describe(average) : t('fuel.notEnough'),
+    },
+    { label: t('fuel.litres'), value: describeLitres(String(litres), formats) },
+    { label: t('form.cost'), value: parts.costs && formats.totals(totalsByCurrency(entries)) },
+  ]);
+
+  const [partial, afterMissed] = [t('fuel.partial'), t('fuel.afterMissed')];
+  const list = table<FillUp>(fillUps, [
+    ...readingColumns<FillUp>(report, ({ entry }) => entry),
+    {
+      heading: t('fuel.litres'),
+      width: 11,
+      isFigure: true,
+      cell: ({ entry }) => formats.number(entry.litres),
+    },
+    {
+      heading: scale.unitLabel,
+      width: 14,
+      isFigure: true,
+      cell: ({ interval }) => interval && formats.number(scale.valueOf(interval), 1),
+    },
+    {
+      heading: t('exporting.pdf.details'),
+      cell: ({ entry }) => [
+        dotted(!entry.fullTank && partial, entry.missedPrevious && afterMissed),
+        aside(parts.notes && entry.notes),
+      ],
+    },
+    costColumn(report, ({ entry }) => entry),
+  ]);
+  return section(`${t('exporting.pdf.fuel')} (${formats.number(fillUps.length)})`, [summary, list], 'long');
+}
