@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BIKE_ID, TODAY, after, diaryOf } from '@/testing/diaries';
 import { markDone, openOf, putReminder, putService } from '@/testing/reminders';
 import { archiveBike, unarchiveBike } from '../bike/garage';
