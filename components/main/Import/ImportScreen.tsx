@@ -1,5 +1,47 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyNote, Notice, Page, layout } from '@/components/main/shared';
+import { useBike } from '@/hooks/useStore';
+import type { ScreenProps } from '@/types/navigation.types';
+import { ConfirmBar } from './ConfirmBar';
+import { ExampleTable } from './ExampleTable';
+import { FilePreview } from './FilePreview';
+import { ReadingProgress } from './ReadingProgress';
+import { useImport } from './useImport';
 
-export function ImportScreen(): ReactElement | null {
-  return null;
+export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
+  const { t } = useTranslation();
+  const bike = useBike(route.params.bikeId);
+  const { file, progress, chooseFile, change } = useImport(bike);
+  const isReading = progress !== undefined;
+  const open = file && 'sheet' in file ? file : undefined;
+
+  return (
+    <View style={layout.fill}>
+      <Page title={t('bike.import')} subtitle={bike.name}>
+        {open && (
+          <View style={layout.stack} pointerEvents={isReading ? 'none' : 'auto'}>
+            <FilePreview file={open} onChange={change} onChooseFile={chooseFile} />
+          </View>
+        )}
+        {!open && isReading && <ReadingProgress done={progress} />}
+        {!open && !isReading && (
+          <>
+            {file && 'fault' in file && (
+              <Notice tone="danger" text={t(`importing.fault.${file.fault}`, { name: file.name })} />
+            )}
+            <EmptyNote
+              icon="file-import-outline"
+              title={t('importing.title')}
+              text={t('importing.intro')}
+              action={{ label: t('importing.choose'), onPress: chooseFile }}
+            />
+            <ExampleTable />
+          </>
+        )}
+      </Page>
+      {open && <ConfirmBar bikeId={bike.id} file={open} progress={progress} />}
+    </View>
+  );
 }

@@ -1,0 +1,89 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionButton, AppText } from '@/components/main/shared';
+import { openPoint } from '@/domain/import/preview';
+import { importHistory } from '@/domain/import/rules';
+import { useShowSaved } from '@/hooks/useAppNavigation';
+import { useChange } from '@/hooks/useChange';
+import { themed } from '@/hooks/usePalette';
+import type { OpenFile } from '@/store/import/thunks';
+import { dotted } from '@/utils/describe';
+import { GAP, GUTTER } from '@/utils/metrics';
+import { ReadingProgress } from './ReadingProgress';
+
+interface ConfirmBarProps {
+  bikeId: string;
+  file: OpenFile;
+  progress?: number;
+}
+
+/** Stays in view, so that what is left out is said right beside the button. */
+export function ConfirmBar({ bikeId, file: { preview, choices }, progress }: ConfirmBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const change = useChange();
+  const showSaved = useShowSaved();
+  const [isSaving, setSaving] = useState(false);
+  // A second tap can come before the button is drawn as disabled, and its Undo would undo nothing.
+  const isUnderWay = useRef(false);
+  const { fresh, unread } = preview;
+  const open = openPoint(preview, choices);
+
+  const add = async (): Promise<void> => {
+    if (isUnderWay.current) return;
+    isUnderWay.current = true;
+    setSaving(true);
+    // The screen says "Adding…" before a long file holds it up.
+    await new Promise((resolve) => setTimeout(resolve));
+    const isSaved = await change((confirmed) => importHistory(bikeId, preview, confirmed), {
+      done: t('importing.added', { count: fresh.length }),
+    });
+    const isOnlyFuel = fresh.every(({ record }) => record.kind === 'fuel');
+    if (isSaved) return showSaved(bikeId, isOnlyFuel ? 'Fuel' : 'Services');
+    isUnderWay.current = false;
+    setSaving(false);
+  };
+
+  const outcome = dotted(
+    fresh.length > 0 ? t('importing.toAdd', { count: fresh.length }) : t('importing.nothingNew'),
+    unread.length > 0 && t('importing.leftOut', { count: unread.length }),
+  );
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom + GAP }]}>
+      {progress === undefined ? (
+        <AppText
+          role="status"
+          aria-live="polite"
+          variant="detail"
+          maxFontSizeMultiplier={1.5}
+          style={styles.outcome}
+        >
+          {isSaving ? t('importing.adding') : open ? t(`importing.open.${open}`) : outcome}
+        </AppText>
+      ) : (
+        <ReadingProgress done={progress} />
+      )}
+      <ActionButton
+        label={t('importing.add')}
+        disabled={isSaving || progress !== undefined || open !== undefined || fresh.length === 0}
+        onPress={add}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    bar: {
+      gap: 8,
+      padding: GAP,
+      paddingHorizontal: GUTTER,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: palette.border,
+    },
+    outcome: { textAlign: 'center' },
+  }),
+);

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card, layout } from '@/components/main/shared';
+import { useFormats } from '@/hooks/useStore';
+import type { ImportPreview } from '@/types/import.types';
+import { describeRecord } from '@/utils/csv/describeRows';
+import { dotted } from '@/utils/describe';
+
+const SAMPLES = 3;
+
+/** The first new records as the diary has understood them. */
+export function SampleRecords({ preview: { fresh, unit } }: { preview: ImportPreview }): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  if (fresh.length === 0) return null;
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {t('importing.preview')}
+      </AppText>
+      {fresh.slice(0, SAMPLES).map(({ line, record }) => {
+        const { title, cost, extras } = describeRecord(record, t, formats);
+        return (
+          <Card key={line} testID="import-sample">
+            <View style={layout.spread}>
+              <AppText variant="strong" style={layout.shrink}>
+                {title}
+              </AppText>
+              {cost && <AppText variant="label">{cost}</AppText>}
+            </View>
+            <AppText>{dotted(formats.date(record.date), formats.distance(record.odo, unit))}</AppText>
+            {extras && (
+              <AppText variant="detail" tone="muted">
+                {extras}
+              </AppText>
+            )}
+          </Card>
+        );
+      })}
+      {fresh.length > SAMPLES && (
+        <AppText tone="muted">{t('importing.andMore', { count: fresh.length - SAMPLES })}</AppText>
+      )}
+    </>
+  );
+}
