@@ -135,8 +135,9 @@ class RowReader {
     const value = this.number(column, digits, 'odometer');
 
     const listed = unitOf(this.textAt(this.indexOf('unit')));
-    if (listed) this.take('unit');
-    const { style, unit } = this.context;
+    const { sheet, style, unit } = this.context;
+    // In another sheet, a column named "Unit" may hold pieces or litres, which go to the notes.
+    if ((listed || sheet.dialect) && this.take('unit') && !listed) this.fail('word', 'unit');
     if ((signed ?? listed ?? style.unit ?? unit) !== unit) this.fail('otherUnit', column);
     return value;
   }
@@ -182,7 +183,7 @@ class RowReader {
     const { headers, dialect } = this.context.sheet;
     const texts = [this.check('work', optional(readNotes(this.take('work'))))];
     // Some sheets have a column for each job, with a cross in it.
-    for (const index of this.spare()) {
+    for (const index of dialect ? [] : this.spare()) {
       const header = headers[index] ?? '';
       const isTicked = YES.test(fold(this.textAt(index))) && this.work(header)[0]?.type !== 'other';
       if (!isTicked) continue;

@@ -15,7 +15,7 @@ const MAX_COLUMNS = 100;
 /** Why a file is no CSV text. Excel, Numbers and LibreOffice save ZIP archives; old Excel has its own start. */
 export function faultOfText(text: string): FileFault | undefined {
   if (text.startsWith('PK\u0003\u0004') || text.startsWith('ÐÏ\u0011à')) return 'workbook';
-  if (text.startsWith('%PDF') || text.slice(0, 100).includes('\u0000')) return 'notText';
+  if (text.startsWith('%PDF') || /\0.?\0/.test(text.slice(0, 100))) return 'notText';
   return text.trim() === '' ? 'empty' : undefined;
 }
 
@@ -53,11 +53,17 @@ export function findTable(rows: readonly SheetRow[], today: Day): TableStart {
   const headerIndex =
     best >= 2 ? head.findIndex(({ named }) => named === best) : firstRecord < 0 ? 0 : firstRecord - 1;
   const candidate = head[headerIndex];
-  const header = candidate && filledCount(candidate.row) > 1 ? candidate.row : undefined;
+  const header =
+    candidate && !candidate.isDated && filledCount(candidate.row) > 1 ? candidate.row : undefined;
   const aligned = dated.filter(({ cells }) => cells.length === header?.cells.length);
   return {
     header,
-    start: header ? headerIndex + 1 : Math.max(0, firstRecord),
+    start: header
+      ? headerIndex + 1
+      : Math.max(
+          0,
+          head.findIndex(({ isDated }) => isDated),
+        ),
     score: (header ? 1 + best : 0) + dated.length + aligned.length,
   };
 }

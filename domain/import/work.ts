@@ -65,8 +65,7 @@ export function readWork(text: string): Job[] {
     const words = text
       .slice(start, end)
       .trim()
-      .replace(/\s*\n\s*/g, ', ')
-      .replace(/\s+/g, ' ');
+      .replace(/\s+/g, (gap) => (gap.includes('\n') ? ', ' : ' '));
     for (const type of types) wordsOfType.set(type, wordsOfType.get(type) ?? []);
     const [first = 'other'] = types;
     if (TYPE_OF_NAME.get(fold(words)) !== first) wordsOfType.get(first)?.push(words);

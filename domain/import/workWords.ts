@@ -54,7 +54,7 @@ export const JOB_WORDS: readonly (readonly [ServiceType, RegExp])[] = [
       '(vidange (du )?)?((liquide (de )?)?refroidissement|\\bldr\\b)|antigel',
     ),
   ],
-  ['tyres', anyOf('\\bt[yi]res?\\b', '(?:[^t]|^)reifen', 'neumatico|cubiertas?\\b', '\\bpneu')],
+  ['tyres', anyOf('\\bt[yi]res?\\b', '(?<!st)reifen', 'neumatico|cubiertas?\\b', '\\bpneu')],
   ['battery', anyOf('batter(y|ie)', '\\bakku', 'bateria')],
   ['sparkPlugs', anyOf('spark[ -]?plug|\\bplugs\\b', 'kerze', 'bujia', 'bougie')],
   [
@@ -76,5 +76,5 @@ export const QUALIFIERS = anyOf(
   '\\b(delanter[oa]s?|traser[oa]s?|nuev[oa]s?|limpieza|engrase|tensado|ajuste|discos?)\\b',
   '\\b(avant|arriere|av|ar|neufs?|nettoyage|graissage|tension|reglage|disques?)\\b',
   // Grades, sizes and amounts: 10W-40, 180/55 ZR17, 3.4 L.
-  '\\S*\\d\\S*( (l|ml|mm|v|ah|bar|psi)\\b)?',
+  '(?<!\\S)[^\\s\\d]*\\d\\S*( (l|ml|mm|v|ah|bar|psi)\\b)?',
 );

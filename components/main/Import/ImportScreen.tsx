@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyNote, Notice, Page, layout } from '@/components/main/shared';
 import { useBike } from '@/hooks/useStore';
 import type { ScreenProps } from '@/types/navigation.types';
@@ -21,7 +21,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
     <View style={layout.fill}>
       <Page title={t('bike.import')} subtitle={bike.name}>
         {open && (
-          <View style={layout.stack} pointerEvents={isReading ? 'none' : 'auto'}>
+          <View style={[layout.stack, isReading && styles.waiting]}>
             <FilePreview file={open} onChange={change} onChooseFile={chooseFile} />
           </View>
         )}
@@ -45,3 +45,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  waiting: { pointerEvents: 'none', opacity: 0.5 },
+});

@@ -1,0 +1,100 @@
+import AxeBuilder from '@axe-core/playwright';
+import { diaryOf } from '@/testing/diaries';
+import { expect, test } from './fixtures';
+
+const GERMAN = [
+  'Wartungsheft Bandit;;;;;',
+  ';;;;;',
+  'Datum;km-Stand;Arbeiten;Kosten;Werkstatt;Beleg',
+  '14.03.2024;12.500;Ölwechsel + Kette;89,90 €;Müller;R-17',
+  '02.06.2024;15.800;Ventile eingestellt;1.210,50 €;;',
+  '31.09.2024;16.000;Reifen;;;',
+].join('\r\n');
+
+// Windows-1252 is Latin-1 with the euro sign at 0x80.
+const windows1252 = (text) => Buffer.from(text.replaceAll('€', '\x80'), 'latin1');
+const utf16 = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');
+
+async function openImport(rider) {
+  await rider.tap('More');
+  await rider.tap('Import history');
+}
+
+async function choose(page, rider, buffer, name = 'history.csv') {
+  const chooser = page.waitForEvent('filechooser');
+  await rider.tap('Choose file');
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(buffer) });
+}
+
+test.beforeEach(async ({ rider }) => {
+  await rider.start(diaryOf());
+  await rider.openBike();
+  await openImport(rider);
+});
+
+test('a German spreadsheet with a title row is imported, undone, and never added twice', async ({
+  page,
+  rider,
+}) => {
+  await choose(page, rider, windows1252(GERMAN));
+  await expect(rider.button('Odometer: km-Stand')).toBeVisible();
+  await expect(rider.text(/^Line 6: Datum “31.09.2024”. There is no such day/)).toBeVisible();
+  await expect(rider.text('2 records to add · 1 row left out')).toBeVisible();
+  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await rider.button('Add to history').dblclick();
+
+  await expect(rider.rows('service-row')).toHaveCount(2);
+  expect((await rider.stored()).serviceSessions).toMatchObject([
+    {
+      date: '2024-03-14',
+      odo: '12500',
+      cost: '89.90',
+      currency: 'EUR',
+      workshop: 'Müller',
+      notes: 'Beleg: R-17',
+    },
+    { date: '2024-06-02', odo: '15800', cost: '1210.50', currency: 'EUR' },
+  ]);
+  await rider.tap('Undo');
+  await expect(rider.text('No services yet')).toBeVisible();
+  expect((await rider.stored()).serviceItems).toEqual([]);
+
+  await openImport(rider);
+  await choose(page, rider, utf16(GERMAN.replaceAll(';', '\t')));
+  await rider.tap('Add to history');
+  await expect(rider.rows('service-row')).toHaveCount(2);
+  await openImport(rider);
+  await choose(page, rider, GERMAN);
+  await expect(rider.text('2 rows are already in the history and are skipped.')).toBeVisible();
+  await expect(rider.button('Add to history')).toBeDisabled();
+});
+
+test('wrong files say why, and the preview asks what a file leaves open', async ({ page, rider }) => {
+  await choose(page, rider, 'PK\x03\x04\x14\x00', 'history.xlsx');
+  await expect(rider.text(/history.xlsx is a workbook.*save it as CSV/)).toBeVisible();
+  await choose(page, rider, Buffer.alloc(10 * 2 ** 20 + 1, 'a'));
+  await expect(rider.text(/larger than 10 MB/)).toBeVisible();
+  await choose(page, rider, 'Date,Miles,Work\n2024-03-14,100,Oil');
+  await expect(rider.text(/readings in miles, but this bike counts kilometres/)).toBeVisible();
+
+  await choose(page, rider, 'Date,Clock,Work\n01/02/2024,100,Oil\n03/04/2024,200,Chain');
+  await rider.tap('Odometer: Choose a column');
+  await rider.tap('Clock · 100', 'radio');
+  await expect(rider.text('Answer the question above first.')).toBeVisible();
+  await expect(rider.button('Add to history')).toBeDisabled();
+  await rider.tap(/^Month first/, 'radio');
+  await rider.tap('Add to history');
+  await expect(rider.rows('service-row')).toHaveCount(2);
+  expect((await rider.stored()).serviceSessions.map(({ date }) => date)).toEqual([
+    '2024-01-02',
+    '2024-03-04',
+  ]);
+});
+
+test('a long file shows its progress', async ({ page, rider }) => {
+  const rows = Array.from({ length: 10_000 }, (_, index) => `14.03.2024;${index};Öl`);
+  const shown = page.waitForFunction(() => document.querySelector('[role=progressbar]') !== null);
+  await choose(page, rider, ['Datum;km;Arbeit', ...rows].join('\n'));
+  await shown;
+  await expect(rider.text('10,000 records to add')).toBeVisible();
+});
