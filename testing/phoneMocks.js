@@ -18,3 +18,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
+// Lists, tabs and the idle queue update on their own timers, and no gesture is a worklet in Jest.
+const EXPECTED_NOISE = /not wrapped in act|callbacks in the gesture are worklets/;
+const reportError = console.error;
+console.error = (...parts) => EXPECTED_NOISE.test(String(parts[0])) || reportError(...parts);

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themed } from '@/hooks/usePalette';
 import { GUTTER, RADIUS, SHADOW } from '@/utils/metrics';
+import { SwipeContext } from './SwipePart';
 import { Tappable } from './Tappable';
 
 export type CardTint = 'plain' | 'accent' | 'warning' | 'danger';
@@ -14,9 +15,11 @@ interface CardProps extends ViewProps {
 
 export function Card({ tint = 'plain', onPress, style, children, ...view }: CardProps): ReactElement {
   const styles = useStyles();
+  // In a browser, the mouse's release at the end of a swipe is also a click.
+  const { isSwiped } = useContext(SwipeContext);
   const look = [styles.card, styles[tint], style];
   return onPress ? (
-    <Tappable {...view} onPress={onPress} style={look}>
+    <Tappable {...view} onPress={() => isSwiped || onPress()} style={look}>
       {children}
     </Tappable>
   ) : (

@@ -22,7 +22,7 @@ export function SwipePart({ part }: { part: SwipeAction | 'content' }): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const { content, isSwiped, act } = useContext(SwipeContext);
-  if (part === 'content') return <View style={isSwiped && styles.swiped}>{content}</View>;
+  if (part === 'content') return <>{content}</>;
 
   // A closed row holds only the empty frames, so screen readers skip the buttons.
   return (
@@ -45,7 +45,6 @@ export function SwipePart({ part }: { part: SwipeAction | 'content' }): ReactEle
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    swiped: { pointerEvents: 'box-only' },
     frame: { width: 104, paddingHorizontal: 4 },
     action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS },
     edit: { backgroundColor: palette.successFill },

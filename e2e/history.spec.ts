@@ -1,0 +1,122 @@
+import { plusDays } from '@/domain/days';
+import { diaryOf } from '@/testing/diaries';
+import { sampleGarage } from '@/testing/sampleGarage';
+import { expect, test } from './fixtures';
+
+const tenYears = diaryOf({
+  services: Array.from({ length: 400 }, (_, index) => ({
+    date: plusDays('2016-01-01', index * 9),
+    odo: `${index * 100}`,
+    cost: '10',
+  })),
+});
+
+test('a tile says when a job was last done, and filters to how long it lasted', async ({ rider }) => {
+  await rider.start(sampleGarage);
+  await rider.openBike();
+  await expect(rider.rows('service-row').nth(1)).toBeInViewport({ ratio: 1 });
+  const tyres = rider.control('checkbox', /Last done: Tyres/);
+  await expect(tyres).toContainText(/1,340\skm ago · 9 months ago.*23 Aug 2025 · 19,720\skm/);
+  await tyres.click();
+  await expect(tyres).toBeChecked();
+  await expect
+    .poll(() => rider.listed('service-row'))
+    .toEqual([
+      expect.stringContaining('8,520 km since the previous one'),
+      expect.not.stringContaining('since'),
+    ]);
+
+  await rider.fill({ Search: 'TOLERANCE' });
+  await expect(rider.rows('service-row')).toHaveText([/Tyres, Valve clearance/]);
+  await rider.fill({ Search: 'pads' });
+  await expect(rider.text('No service matches')).toBeVisible();
+  await rider.tap('Clear search and filter');
+  await expect(rider.rows('service-row').filter({ hasText: 'Front pads' })).toBeVisible();
+});
+
+test('costs are summed by year, in total and per 1,000 km', async ({ rider }) => {
+  await rider.start(sampleGarage);
+  await rider.openBike();
+  await expect(rider.rows('year-row').first()).toContainText('2 services · €104.80');
+  await rider.tap('Spend');
+  await expect(rider.text('€952.70')).toBeVisible();
+  await expect(rider.text('€79.33')).toBeVisible();
+  await expect(rider.rows('cost-year')).toHaveText([/2026.*€104\.80/, /2025.*€433\.40/, /2024.*€414\.50/]);
+});
+
+test('the year stays in view, and the rider can jump to another', async ({ page, rider }) => {
+  await rider.start(tenYears);
+  await rider.openBike();
+  await rider.rows('year-row').first().click();
+  await rider.tap('2018');
+  await expect(rider.rows('service-row').filter({ hasText: '25 Dec 2018' })).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 1500);
+  await expect(rider.rows('service-row').filter({ hasText: '25 Dec 2018' })).toHaveCount(0);
+  await expect(rider.rows('year-row').filter({ hasText: '2018' }).last()).toBeInViewport();
+});
+
+test('saving scrolls to the record’s sorted place and highlights it', async ({ rider }) => {
+  await rider.start(tenYears);
+  await rider.tap('Log service');
+  await rider.tap('Battery', 'checkbox');
+  await rider.fill({ Date: '2016-04-01', Odometer: '1050' });
+  await rider.tap('Save');
+  const saved = rider.rows('service-row').filter({ hasText: 'Battery' });
+  await expect(saved).toBeInViewport({ ratio: 1 });
+  await expect(saved).toHaveCSS('border-left-width', '3px');
+});
+
+test('a record can be logged again, moved, deleted and brought back', async ({ rider }) => {
+  await rider.start(sampleGarage);
+  await rider.openBike();
+  await rider.rows('service-row').filter({ hasText: 'Front pads' }).click();
+  await rider.tap('Log again');
+  await expect(rider.field('Oil: detail')).toHaveValue('10W-40, 3.4 L');
+  await expect(rider.field('Cost')).toHaveValue('');
+  await rider.fill({ Odometer: '48400' });
+  await rider.tap('Save');
+  await rider.tap('Save anyway');
+
+  const misplaced = rider.rows('service-row').filter({ hasText: '48,400' });
+  await misplaced.click();
+  await rider.tap('Move to another bike');
+  await rider.tap('Ténéré');
+  await expect(rider.button(/Update odometer/)).toContainText('21,060');
+  await rider.tap('Back');
+  await rider.openBike('Ténéré');
+  await misplaced.click();
+  await rider.tap('Delete');
+  await expect(rider.rows('service-row')).toHaveCount(1);
+  await rider.tap('Undo');
+  await expect(misplaced).toBeVisible();
+});
+
+test('swipes edit and delete, one row at a time', async ({ page, rider }) => {
+  await rider.start(sampleGarage);
+  await rider.openBike();
+  const swipe = (text, distance, action) =>
+    // A row takes swipes a moment after it paints.
+    expect(async () => {
+      const { y } = await rider.rows('service-row').filter({ hasText: text }).boundingBox();
+      await page.mouse.move(195, y + 20);
+      await page.mouse.down();
+      await page.mouse.move(195 + distance, y + 20, { steps: 8 });
+      await page.mouse.up();
+      await rider.button(action).click({ trial: true, timeout: 2000 });
+    }).toPass();
+
+  await page.waitForFunction(
+    () => document.querySelectorAll('[style*="touch-action: pan-y"] [data-testid]').length > 1,
+  );
+  await swipe('Cleaned', 150, 'Edit');
+  await swipe('Front pads', -150, 'Delete');
+  await rider.tap('Delete');
+  await expect(rider.rows('service-row').filter({ hasText: 'Front pads' })).toHaveCount(0);
+  await expect(rider.button('Delete')).toHaveCount(0);
+
+  await swipe('Cleaned', 150, 'Edit');
+  await rider.tap('Edit');
+  await expect(rider.field('Chain: detail')).toHaveValue('Cleaned and adjusted');
+});

@@ -1,0 +1,23 @@
+// Fills in forms as a rider would, for tests of the rules.
+import { bikeFormOf, saveBike } from '@/domain/bike/form';
+import { findById } from '@/domain/diary';
+import { serviceFormOf } from '@/domain/service/form';
+import { itemsOf } from '@/domain/service/history';
+import { saveService } from '@/domain/service/rules';
+import { BIKE_ID, TODAY } from './diaries';
+
+/** Logs an oil change today, or edits the service `id`, with `typed` over the form's first values. */
+export function typeService(typed, { id = undefined, confirmed = [], bikeId = BIKE_ID } = {}) {
+  return (diary, context) => {
+    const session = findById(diary.serviceSessions, id) ?? { date: TODAY, currency: 'EUR' };
+    const form = serviceFormOf(session, id ? itemsOf(diary, id) : [{ type: 'oil' }], context.notation);
+    return saveService(bikeId, id, { ...form, ...typed }, confirmed)(diary, context);
+  };
+}
+
+export function typeBike(typed, { id = undefined, confirmed = [] } = {}) {
+  return (diary, context) => {
+    const form = bikeFormOf(diary, findById(diary.bikes, id), context.notation);
+    return saveBike(id, { ...form, ...typed }, confirmed)(diary, context);
+  };
+}
