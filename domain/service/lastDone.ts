@@ -6,18 +6,22 @@ import { fold } from '../text';
 export interface LastDone {
   type: ServiceType;
   entry: ServiceEntry;
+  count: number;
 }
 
-/** The newest service of each type that the bike has had, in the chips' order. */
+/** The newest service of each type that the bike has had. The jobs done most often come first. */
 export const lastDoneIn = weakMapMemoize((services: readonly ServiceEntry[]): readonly LastDone[] => {
-  const newest = new Map<ServiceType, ServiceEntry>();
+  const byType = new Map<ServiceType, LastDone>();
   for (const entry of services) {
-    for (const { type } of entry.items) if (!newest.has(type)) newest.set(type, entry);
+    for (const { type } of entry.items) {
+      const known = byType.get(type);
+      if (known) known.count++;
+      else byType.set(type, { type, entry, count: 1 });
+    }
   }
-  return SERVICE_TYPES.flatMap((type) => {
-    const entry = newest.get(type);
-    return entry ? [{ type, entry }] : [];
-  });
+  return SERVICE_TYPES.flatMap((type) => byType.get(type) ?? []).sort(
+    (one, other) => other.count - one.count,
+  );
 });
 
 /** For each service of `type`, by id, the distance since the same job was done before. */

@@ -186,9 +186,9 @@ describe('the history', () => {
 
   test('knows when each job was last done and how long it lasted', () => {
     expect(lastDoneIn(services(diary)).map(({ type, entry }) => `${type} ${entry.date}`)).toEqual([
-      'oilFilter 2025-03-01',
-      'chain 2025-09-01',
       'other 2026-03-01',
+      'chain 2025-09-01',
+      'oilFilter 2025-03-01',
     ]);
     expect([...distancesSincePrevious(services(diary), 'chain')]).toEqual([['service-3', 80_000]]);
     expect([...distancesSincePrevious(services(diary), 'other')]).toEqual([['service-4', 100_000]]);

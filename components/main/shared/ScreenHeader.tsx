@@ -24,11 +24,11 @@ export function ScreenHeader({ title, subtitle, isHome, action }: ScreenHeaderPr
     <View style={[styles.header, isHome && [layout.spread, styles.home], { marginTop: top }]}>
       {!isHome && <IconAction icon="arrow-left" label={t('common.back')} onPress={() => navigation.pop()} />}
       <View style={isHome ? layout.shrink : layout.fill}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="detail" tone="muted">
+          <AppText variant="detail" tone="muted" maxFontSizeMultiplier={1.3}>
             {subtitle}
           </AppText>
         )}

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { themed } from '@/hooks/usePalette';
@@ -6,28 +6,24 @@ import { RADIUS } from '@/utils/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { SwipeContext, type SwipeAction } from './swipeContext';
 
-type SwipeAction = 'edit' | 'delete';
-
-interface SwipeState {
-  content?: ReactNode;
-  isSwiped: boolean;
-  act?: (action: SwipeAction) => void;
+interface SwipePartProps {
+  part: SwipeAction | 'content';
+  isOnTop?: boolean;
 }
 
-export const SwipeContext = createContext<SwipeState>({ isSwiped: false });
-
 /** A swipeable row's content, or one of the buttons behind it. */
-export function SwipePart({ part }: { part: SwipeAction | 'content' }): ReactElement {
+export function SwipePart({ part, isOnTop }: SwipePartProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { content, isSwiped, act } = useContext(SwipeContext);
+  const { content, phase, act } = useContext(SwipeContext);
   if (part === 'content') return <>{content}</>;
 
   // A closed row holds only the empty frames, so screen readers skip the buttons.
   return (
-    <View style={styles.frame}>
-      {isSwiped && (
+    <View style={[styles.frame, isOnTop && styles.onTop]}>
+      {(isOnTop || phase === 'moved') && (
         <Tappable
           aria-label={t(`common.${part}`)}
           style={[styles.action, styles[part]]}
@@ -46,6 +42,7 @@ export function SwipePart({ part }: { part: SwipeAction | 'content' }): ReactEle
 const useStyles = themed((palette) =>
   StyleSheet.create({
     frame: { width: 104, paddingHorizontal: 4 },
+    onTop: { position: 'absolute', top: 0, bottom: 0 },
     action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS },
     edit: { backgroundColor: palette.successFill },
     delete: { backgroundColor: palette.dangerFill },

@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <View style={[styles.pill, isSelected && styles.selected]}>
               <Icon name={TAB_ICONS[name]} size={24} tone={tone} />
             </View>
-            <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+            <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.25} style={styles.label}>
               {t(`tab.${name}`)}
             </AppText>
           </Tappable>

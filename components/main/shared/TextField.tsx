@@ -55,6 +55,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           {...input}
           dense
           underlineColor={palette.outline}
+          underlineStyle={styles.underline}
           style={styles.input}
           contentStyle={[styles.content, input.multiline && styles.lines]}
         />
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginBottom: 2 },
   input: { flex: 1, minWidth: 0, backgroundColor: 'transparent', paddingHorizontal: 0, fontSize: 17 },
   content: { minHeight: TOUCH, minWidth: 0, paddingLeft: 0, paddingRight: 0 },
+  underline: { height: 2 },
   lines: { minHeight: TOUCH * 2 },
   unit: { paddingLeft: 8 },
 });

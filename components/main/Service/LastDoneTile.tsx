@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, SERVICE_ICONS, layout } from '@/components/main/shared';
+import type { LastDone } from '@/domain/service/lastDone';
+import { useFormats, useToday } from '@/hooks/useStore';
+import type { OdoUnit } from '@/types/bike.types';
+import type { Tenths } from '@/types/common.types';
+import type { ServiceType } from '@/types/service.types';
+import { describeAge, dotted } from '@/utils/describe';
+
+/** A tile grows past this with its text. */
+export const TILE_WIDTH = 104;
+
+interface LastDoneTileProps {
+  job: LastDone;
+  unit: OdoUnit;
+  currentTotal: Tenths;
+  isSelected: boolean;
+  onSelect: (type: ServiceType | undefined) => void;
+}
+
+export function LastDoneTile({
+  job,
+  unit,
+  currentTotal,
+  isSelected,
+  onSelect,
+}: LastDoneTileProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  const { type, entry } = job;
+  const name = t(`serviceType.${type}`);
+  const distance = formats.distance(currentTotal - entry.total, unit);
+  const since = [t('history.distanceAgo', { distance }), describeAge(entry.date, today, t)];
+  const when = [formats.date(entry.date), formats.distance(entry.session.odo, unit)];
+
+  return (
+    <Card
+      testID="last-done-tile"
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`${t('history.lastDone')}: ${dotted(name, ...since, ...when)}`}
+      accessibilityHint={t('history.filterHint')}
+      tint={isSelected ? 'accent' : 'plain'}
+      onPress={() => onSelect(isSelected ? undefined : type)}
+      style={styles.tile}
+    >
+      <View style={[layout.row, styles.name]}>
+        <Icon name={isSelected ? 'check' : SERVICE_ICONS[type]} size={18} />
+        <AppText variant="label" style={layout.shrink}>
+          {name}
+        </AppText>
+      </View>
+      <AppText variant="detail">{since.join('\n')}</AppText>
+      <AppText variant="detail" tone="muted">
+        {when.join('\n')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { minWidth: TILE_WIDTH, maxWidth: 280, paddingHorizontal: 10, paddingVertical: 8, gap: 3 },
+  name: { gap: 4 },
+});
