@@ -105,6 +105,28 @@ test('"today" moves on while the app stays open', async () => {
   expect(screen.getByText('read yesterday')).toBeOnTheScreen();
 });
 
+test('an old draft keeps its day, and brings back no value that has moved on', async () => {
+  const { entries } = await renderApp({ diary: bikeAt('5000') });
+  await tap('Log service');
+  await type('Odometer', '5100');
+  await tap('Back');
+  fireEvent.press(screen.getByText('Street Triple'));
+  await tap('More');
+  await tap('Edit');
+  await type('Plate', 'AB19 CDE');
+  screen.unmount();
+
+  await renderApp({ entries, now: () => new Date(2026, 5, 20, 12) });
+  await tap('Log service');
+  expect(screen.getByLabelText('Date')).toHaveDisplayValue('15/06/2026');
+  await tap('Oil', 'checkbox');
+  await tap('Save');
+  await tap('More');
+  await tap('Edit');
+  expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('AB19 CDE');
+  expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('5100');
+});
+
 test('a crashed screen offers a way back, with the diary intact', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   jest.spyOn(costs, 'summariseCosts').mockImplementation(() => {

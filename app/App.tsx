@@ -30,7 +30,7 @@ export function App({ runtime, ready }: { runtime: Runtime; ready: Promise<unkno
   return (
     <Provider store={runtime.store}>
       <PaletteContext value={PALETTES[scheme]}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
+        <SafeAreaProvider role="main" initialMetrics={initialWindowMetrics ?? NO_INSETS}>
           <StatusBar style="auto" />
           <DialogHost>
             <CrashGuard>

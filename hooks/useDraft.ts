@@ -13,6 +13,19 @@ export interface Draft<Values> {
   close: () => void;
 }
 
+/**
+ * Only what the rider changed, so that an old draft never brings back values that have moved on since.
+ * The date stays with it: a job typed last night is still last night's.
+ */
+function typedOver<Values extends object>(blank: Values, values: Values): object | undefined {
+  const changed = (Object.keys(values) as (keyof Values)[]).filter(
+    (name) => JSON.stringify(values[name]) !== JSON.stringify(blank[name]),
+  );
+  if (changed.length === 0) return undefined;
+  const typed = Object.fromEntries(changed.map((name) => [name, values[name]]));
+  return 'date' in values ? { ...typed, date: values.date } : typed;
+}
+
 /** Form values that survive a kill or a stray Back. A form left as it opened stores nothing. */
 export function useDraft<Values extends object>(key: string, initial: () => Values): Draft<Values> {
   const dispatch = useAppDispatch();
@@ -24,8 +37,7 @@ export function useDraft<Values extends object>(key: string, initial: () => Valu
   const isClosed = useRef(false);
 
   useEffect(() => {
-    const isBlank = JSON.stringify(state.values) === JSON.stringify(state.blank);
-    if (!isClosed.current) dispatch(keepDraft(key, isBlank ? undefined : state.values));
+    if (!isClosed.current) dispatch(keepDraft(key, typedOver(state.blank, state.values)));
   }, [dispatch, key, state]);
 
   return {

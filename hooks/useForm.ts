@@ -44,13 +44,15 @@ export interface FormOptions<Values> {
 export interface Form<Values> extends Omit<Draft<Values>, 'close'> {
   field: (name: TextKey<Values>, next?: TextKey<Values>) => FieldBinding;
   errorOf: (name: keyof Values & string) => string | undefined;
-  /** Lets the form bring something other than a text field into view when it has a problem. */
-  registerFor: (name: keyof Values & string) => (input: Focusable | null) => void;
+  /** The form's top comes into view on a restart, and for a problem that is not a text field's. */
+  registerTop: (top: Focusable | null) => void;
   /** Why the last save stored nothing, when no field is at fault. */
   failure?: string;
   /** With `stayOpen`, that runs after the save in place of the toast and `onSaved`. */
   submit: (stayOpen?: (saved: Saved) => void) => Promise<void>;
 }
+
+const TOP = '';
 
 const FIELD_TO_CORRECT: Record<Question['kind'], string> = {
   belowEarlier: 'odo',
@@ -74,7 +76,8 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
   const isBusy = useRef(false);
   const { values } = draft;
 
-  const focusSoon = (name = ''): void => void setTimeout(() => inputs.get(name)?.focus());
+  const focusSoon = (name = TOP): void =>
+    void setTimeout(() => (inputs.get(name) ?? inputs.get(TOP))?.focus());
 
   const change = (changes: Partial<Values>): void => {
     draft.change(changes);
@@ -123,6 +126,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
     restart: (blank) => {
       draft.restart(blank);
       setProblems({});
+      focusSoon();
     },
     field: (name, next) => ({
       value: values[name] as string,
@@ -132,7 +136,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
       onNext: next && (() => inputs.get(next)?.focus()),
     }),
     errorOf,
-    registerFor,
+    registerTop: registerFor(TOP),
     failure,
     submit,
   };

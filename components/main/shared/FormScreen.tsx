@@ -46,6 +46,7 @@ export function FormScreen<Values>({
       <View style={layout.fill}>
         <ScreenHeader {...header} />
         <KeyboardAwareScrollView
+          ref={(view) => form.registerTop(view && { focus: () => view.scrollTo({ y: 0 }) })}
           bottomOffset={ROOM_ABOVE_KEYBOARD}
           keyboardShouldPersistTaps="handled"
           style={layout.fill}

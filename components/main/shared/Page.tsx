@@ -14,6 +14,7 @@ export function Page({ children, ...header }: ScreenHeaderProps & { children: Re
       <ScreenHeader {...header} />
       <ScrollView
         tabIndex={0}
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: GUTTER + (header.isHome ? 0 : bottom) }]}
       >
