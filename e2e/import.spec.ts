@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { diaryOf } from '@/testing/diaries';
 import { expect, test } from './fixtures';
 

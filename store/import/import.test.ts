@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readBackup } from '@/domain/backup/read';
 import { historyLinesOf } from '@/domain/csv/historyLines';
 import { assignColumn } from '@/domain/import/columns';
