@@ -29,6 +29,13 @@ export function BackupControls(): ReactElement {
 
   return (
     <View style={layout.stack}>
+      <ActionButton
+        icon="cloud-upload-outline"
+        label={t('backup.now')}
+        disabled={work !== undefined}
+        onPress={backUp}
+      />
+      {progress && <BackupProgress {...progress} />}
       {lastBackupError && !progress && (
         <Notice
           tone={lastBackupError === 'offline' ? 'warning' : 'danger'}
@@ -38,13 +45,6 @@ export function BackupControls(): ReactElement {
             .join('\n')}
         />
       )}
-      <ActionButton
-        icon="cloud-upload-outline"
-        label={t('backup.now')}
-        disabled={work !== undefined}
-        onPress={backUp}
-      />
-      {progress && <BackupProgress {...progress} />}
       <SwitchRow
         label={t('backup.daily')}
         hint={t(backedUpHash ? 'backup.dailyHint' : 'backup.dailyWaits')}

@@ -15,7 +15,7 @@ export function BackupRow({ file, onRestore }: { file: DriveFile; onRestore: () 
 
   return (
     <Card testID="backup-row" style={[layout.spread, styles.row]}>
-      <View style={layout.shrink}>
+      <View style={[layout.shrink, styles.text]}>
         <AppText variant="label">{time}</AppText>
         <AppText aria-live="polite" variant="detail" tone="muted">
           {isDownloading ? t('backup.stage.downloading') : size}
@@ -33,5 +33,7 @@ export function BackupRow({ file, onRestore }: { file: DriveFile; onRestore: () 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 6, paddingRight: 6 },
+  row: { paddingVertical: 2, paddingHorizontal: 6, gap: 0 },
+  // As much as the button has, so that both line up when they stack.
+  text: { padding: 10 },
 });
