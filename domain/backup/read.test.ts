@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { backupTextOf, diaryOf } from '@/testing/diaries';
 import { MAX_BACKUP_LENGTH } from '../limits';
 import { readBackup } from './read';

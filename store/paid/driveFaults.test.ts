@@ -23,9 +23,9 @@ jest.mock('expo-modules-core', () => ({
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: {},
   CryptoEncoding: {},
-  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
   digestStringAsync: async (_, text) =>
-    require('node:crypto').createHash('sha256').update(text).digest('base64'),
+    jest.requireActual('node:crypto').createHash('sha256').update(text).digest('base64'),
 }));
 jest.mock('expo-web-browser', () => ({
   async openAuthSessionAsync(url) {
