@@ -1,13 +1,15 @@
-import { restoredDiary } from '@/domain/backup/restore';
 import { archiveBike, deleteBike, shiftBike, unarchiveBike } from '@/domain/bike/garage';
 import { EMPTY_DIARY } from '@/domain/diary';
-import { accept } from '@/domain/outcomes';
+import { restoreFrom } from '@/domain/drive/rules';
+import { deleteFillUp } from '@/domain/fuel/rules';
+import { deleteReminder } from '@/domain/reminder/rules';
 import { deleteService, moveService } from '@/domain/service/rules';
 import { changeSettings } from '@/domain/settings';
 import { createRepository } from '@/storage/repository';
-import { ANYWAY, enterBike, enterService } from '@/testing/changes';
+import { ANYWAY, enterBike, enterFillUp, enterService, importRows } from '@/testing/changes';
 import { BIKE_ID, NOW, TODAY, after, contextOf, diaryOf } from '@/testing/diaries';
 import { FAULTS, createFaultyStore } from '@/testing/faultyStore';
+import { markDone, putReminder } from '@/testing/reminders';
 import { startTestRuntime } from '@/testing/runtime';
 import { bulkyServices, listedKeys, reopened, repositoryOver, storing } from '@/testing/storage';
 import { save } from './save';
@@ -21,7 +23,7 @@ const GARAGE = diaryOf({
 });
 const OTHER_GARAGE = diaryOf({ bike: { name: 'Monster' }, services: bulkyServices(60) });
 
-const replaceWith = (records) => (diary) => accept(restoredDiary(diary, { records, preferences: {} }));
+const SPREADSHEET = bulkyServices(60).map(({ odo, notes }) => ['2020-05-01', odo, 'Chain', notes]);
 
 const CHANGES = [
   { name: 'the first bike', from: EMPTY_DIARY, rule: enterBike(undefined, { name: 'Monster' }) },
@@ -34,8 +36,18 @@ const CHANGES = [
   { name: 'editing a service', rule: enterService(BIKE_ID, 'service-60', { odo: '7', types: ['chain'] }) },
   { name: 'moving a service', rule: moveService(BIKE_ID, 'service-1', 'bike-2', ANYWAY) },
   { name: 'deleting a service', rule: deleteService(BIKE_ID, 'service-60') },
+  { name: 'logging a fill-up', rule: enterFillUp(BIKE_ID, undefined, { odo: '5100' }) },
+  { name: 'deleting a fill-up', rule: deleteFillUp(BIKE_ID, 'fill-1') },
+  { name: 'adding a reminder', rule: putReminder({ title: 'Chain', dueOdo: '900' }) },
+  { name: 'marking a reminder done', rule: markDone('reminder-1', { odo: '200' }) },
+  { name: 'deleting a reminder', rule: deleteReminder(BIKE_ID, 'reminder-1') },
+  { name: 'an import', rule: importRows(BIKE_ID, SPREADSHEET) },
   { name: 'a setting', rule: changeSettings({ language: 'de' }) },
-  { name: 'a restore', rule: replaceWith(OTHER_GARAGE), options: { replaced: 'keep' } },
+  {
+    name: 'a restore',
+    rule: restoreFrom({ records: OTHER_GARAGE, preferences: {} }, 'hash'),
+    options: { replaced: 'keep' },
+  },
 ];
 
 function countingIds() {

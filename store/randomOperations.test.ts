@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 import { readBackup } from '@/domain/backup/read';
-import { restoredDiary } from '@/domain/backup/restore';
 import { archiveBike, deleteBike, unarchiveBike } from '@/domain/bike/garage';
-import { accept } from '@/domain/outcomes';
+import { restoreFrom } from '@/domain/drive/rules';
+import { fillUpsOf } from '@/domain/fuel/fillUps';
+import { deleteFillUp } from '@/domain/fuel/rules';
 import { servicesOf } from '@/domain/service/history';
 import { deleteService, moveService } from '@/domain/service/rules';
 import { createRepository } from '@/storage/repository';
-import { ANYWAY, enterBike, enterService } from '@/testing/changes';
+import { ANYWAY, enterBike, enterFillUp, enterService, importRows } from '@/testing/changes';
 import { backupTextOf } from '@/testing/diaries';
 import { createFaultyStore } from '@/testing/faultyStore';
 import { startTestRuntime } from '@/testing/runtime';
@@ -14,18 +15,22 @@ import { SERVICE_TYPES } from '@/types/service.types';
 import { askStore, setStandIn } from './paid/purchase';
 import { save } from './save';
 
-// The reference is a garage of two plain lists, in order of entry. Unique names and notes stand in for ids.
-const EMPTY_GARAGE = { bikes: [], services: [] };
+// The reference is a garage of plain lists, in order of entry. Unique names and notes stand in for ids.
+const EMPTY_GARAGE = { bikes: [], services: [], fills: [] };
 
-function expectedView({ bikes, services }) {
-  return bikes.map(({ name, isArchived }) => ({
-    name,
-    isArchived,
-    services: services
-      .map((service, entered) => ({ ...service, entered }))
+const lineOf = ({ notes, date, odo, types = [] }) => [notes, date, odo, ...types].join();
+
+function expectedView({ bikes, services, fills }) {
+  const newestFirst = (rows, name) =>
+    rows
+      .map((row, entered) => ({ ...row, entered }))
       .filter(({ bike }) => bike === name)
       .sort((a, b) => b.date.localeCompare(a.date) || b.odo - a.odo || b.entered - a.entered)
-      .map(({ notes, date, odo, types }) => [notes, date, odo, ...types].join()),
+      .map(lineOf);
+  return bikes.map((bike) => ({
+    ...bike,
+    services: newestFirst(services, bike.name),
+    fills: newestFirst(fills, bike.name),
   }));
 }
 
@@ -33,9 +38,10 @@ function viewOf(diary) {
   return diary.bikes.map((bike) => ({
     name: bike.name,
     isArchived: bike.archivedAt !== undefined,
-    services: servicesOf(diary, bike).map(({ session: { notes, date, odo }, items }) =>
-      [notes, date, odo, ...items.map(({ type }) => type)].join(),
+    services: servicesOf(diary, bike).map(({ session, items }) =>
+      lineOf({ ...session, types: items.map(({ type }) => type) }),
     ),
+    fills: fillUpsOf(diary, bike).map(({ entry }) => lineOf(entry)),
   }));
 }
 
@@ -47,7 +53,7 @@ const entry = fc.record({
 });
 
 const changed = (rows, row, change) => rows.map((each) => (each === row ? { ...row, ...change } : each));
-const ifActive = (...bikes) => (bikes.some(({ isArchived }) => isArchived) ? 'archived' : undefined);
+const archivedAmong = (...bikes) => (bikes.some(({ isArchived }) => isArchived) ? 'archived' : undefined);
 
 /** Each gives the real rule, and the reference's garage after it or the refusal. Nothing means "not possible now". */
 const CHANGES = {
@@ -59,7 +65,7 @@ const CHANGES = {
   archive: ({ garage, bike, idOf }) =>
     bike && {
       rule: archiveBike(idOf(bike)),
-      refusal: ifActive(bike),
+      refusal: archivedAmong(bike),
       bikes: changed(garage.bikes, bike, { isArchived: true }),
     },
   unarchive: ({ garage, bike, idOf, limit }) =>
@@ -73,44 +79,78 @@ const CHANGES = {
       rule: deleteBike(idOf(bike)),
       bikes: garage.bikes.filter((each) => each !== bike),
       services: garage.services.filter((each) => each.bike !== bike.name),
+      fills: garage.fills.filter((each) => each.bike !== bike.name),
     },
   add: ({ garage, bike, idOf, entries: [fields], tag }) =>
     bike && {
       rule: enterService(idOf(bike), undefined, { ...fields, notes: tag }),
-      refusal: ifActive(bike),
+      refusal: archivedAmong(bike),
       services: [...garage.services, { ...fields, notes: tag, bike: bike.name }],
     },
   edit: ({ garage, service, owner, idOf, entries: [fields] }) =>
     service && {
       rule: enterService(idOf(owner), idOf(service), { ...fields, notes: service.notes }),
-      refusal: ifActive(owner),
+      refusal: archivedAmong(owner),
       services: changed(garage.services, service, fields),
     },
   move: ({ garage, service, owner, bike, idOf }) =>
     service &&
     bike !== owner && {
       rule: moveService(idOf(owner), idOf(service), idOf(bike), ANYWAY),
-      refusal: ifActive(owner, bike),
+      refusal: archivedAmong(owner, bike),
       services: changed(garage.services, service, { bike: bike.name }),
     },
   delete: ({ garage, service, owner, idOf }) =>
     service && {
       rule: deleteService(idOf(owner), idOf(service)),
-      refusal: ifActive(owner),
+      refusal: archivedAmong(owner),
       services: garage.services.filter((each) => each !== service),
     },
+  fillUp: ({ garage, bike, idOf, entries: [{ date, odo }], tag }) =>
+    bike && {
+      rule: enterFillUp(idOf(bike), undefined, { date, odo, notes: tag }),
+      refusal: archivedAmong(bike),
+      fills: [...garage.fills, { date, odo, notes: tag, bike: bike.name }],
+    },
+  deleteFillUp: ({ garage, fill, bikeOf, idOf }) =>
+    fill && {
+      rule: deleteFillUp(idOf(bikeOf(fill)), idOf(fill)),
+      refusal: archivedAmong(bikeOf(fill)),
+      fills: garage.fills.filter((each) => each !== fill),
+    },
+  import: ({ garage, bike, idOf, entries, tag, index }) => {
+    if (!bike) return undefined;
+    // Readings that no other record has, since an import skips what the history already holds.
+    const rows = entries.map(({ date }, n) => ({
+      date,
+      odo: `${20_000 + index * 10 + n}`,
+      notes: `${tag} row ${n}`,
+    }));
+    return {
+      rule: importRows(
+        idOf(bike),
+        rows.map(({ date, odo, notes }) => [date, odo, 'Oil + chain', notes]),
+      ),
+      refusal: archivedAmong(bike),
+      services: [
+        ...garage.services,
+        ...rows.map((row) => ({ ...row, types: ['oil', 'chain'], bike: bike.name })),
+      ],
+    };
+  },
   undo: ({ garage, last }) =>
     last && { rule: last.undo, refusal: last.after === garage ? undefined : 'undoOutdated', ...last.before },
-  restore: ({ backup }) =>
+  restore: ({ backup, isPro }) =>
     backup && {
-      rule: (diary) => accept(restoredDiary(diary, readBackup(backup.text).backup)),
+      rule: restoreFrom(readBackup(backup.text).backup, 'hash'),
+      refusal: isPro ? undefined : 'paidOnly',
       options: { replaced: 'keep' },
       ...backup.garage,
     },
 };
 
 /** The real app beside the reference. */
-async function startRide(seen) {
+async function startBoth(seen) {
   const entries = new Map();
   let [garage, isPro] = [EMPTY_GARAGE, false];
   let app, storage, last, backup;
@@ -128,26 +168,28 @@ async function startRide(seen) {
     refund: () => ((isPro = false), app.store.dispatch(setStandIn('notOwned'))),
   };
 
-  function plan({ name, picks, ...given }, tag) {
-    const [bike, service] = [garage.bikes, garage.services].map((rows, n) => rows[picks[n] % rows.length]);
-    const { bikes, serviceSessions } = app.diary();
+  function plan({ name, picks, ...given }, index) {
+    const [bike, service, fill] = [garage.bikes, garage.services, garage.fills].map(
+      (rows, n) => rows[picks[n] % rows.length],
+    );
+    const { bikes, serviceSessions, fuelEntries } = app.diary();
+    const bikeOf = (row) => garage.bikes.find((each) => each.name === row?.bike);
+    const markOf = (row) => row.name ?? row.notes;
     return CHANGES[name]({
       ...given,
-      ...{ garage, bike, service, tag, last, backup },
-      owner: garage.bikes.find((each) => each.name === service?.bike),
+      ...{ garage, isPro, bike, service, fill, bikeOf, index, last, backup },
+      tag: `step ${index}`,
+      owner: bikeOf(service),
       limit: isPro || garage.bikes.every(({ isArchived }) => isArchived) ? undefined : 'bikeLimit',
       idOf: (row) =>
-        (row.notes
-          ? serviceSessions.find(({ notes }) => notes === row.notes)
-          : bikes.find((each) => each.name === row.name)
-        ).id,
+        [...bikes, ...serviceSessions, ...fuelEntries].find((each) => markOf(each) === markOf(row)).id,
     });
   }
 
-  async function change(step, tag) {
-    const planned = plan(step, tag);
+  async function change(step, index) {
+    const planned = plan(step, index);
     if (!planned) return;
-    const { rule, options, refusal, bikes = garage.bikes, services = garage.services } = planned;
+    const { rule, options, refusal, ...lists } = planned;
     const isKilled = step.killAtWrite !== undefined;
     if (isKilled) storage.plan('killed', step.killAtWrite);
     const result = await app.store.dispatch(save(rule, options));
@@ -157,7 +199,7 @@ async function startRide(seen) {
     seen.add(result.kind === 'saved' ? step.name : result.reason);
     if (result.kind === 'saved') {
       const before = garage;
-      garage = { bikes, services };
+      garage = { ...garage, ...lists };
       // A toast offers one Undo, and an older one must be refused.
       if (step.name === 'undo') last = undefined;
       else if (step.keepsUndo || !last) last = { undo: result.undo, before, after: garage };
@@ -169,21 +211,23 @@ async function startRide(seen) {
     const diary = app.diary();
     expect([viewOf(diary), diary.settings.isPro]).toEqual([expectedView(garage), isPro]);
     // An orphan would show in no view, but in these counts.
-    expect([diary.serviceSessions.length, diary.serviceItems.length]).toEqual([
+    expect([diary.serviceSessions.length, diary.serviceItems.length, diary.fuelEntries.length]).toEqual([
       garage.services.length,
       garage.services.flatMap(({ types }) => types).length,
+      garage.fills.length,
     ]);
   }
 
   await restart();
-  return async (step, tag) => {
-    await (EVENTS[step.name] ? EVENTS[step.name]() : change(step, tag));
+  return async (step, index) => {
+    await (EVENTS[step.name] ? EVENTS[step.name]() : change(step, index));
     check();
   };
 }
 
 const WEIGHTS = {
-  ...{ add: 24, edit: 8, move: 6, delete: 4, undo: 6, restore: 1 },
+  ...{ add: 24, edit: 8, move: 6, delete: 4, undo: 6, restore: 2 },
+  ...{ fillUp: 6, deleteFillUp: 2, import: 3 },
   ...{ addBike: 5, archive: 2, unarchive: 6, deleteBike: 1 },
   ...{ restart: 3, backUp: 2, buy: 2, refund: 1 },
 };
@@ -192,7 +236,7 @@ const step = fc.record({
   name: fc.oneof(
     ...Object.entries(WEIGHTS).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight })),
   ),
-  picks: fc.tuple(fc.nat(999), fc.nat(999)),
+  picks: fc.tuple(fc.nat(999), fc.nat(999), fc.nat(999)),
   entries: fc.array(entry, { minLength: 1, maxLength: 4 }),
   keepsUndo: fc.boolean(),
   killAtWrite: fc.oneof(
@@ -205,13 +249,13 @@ test('5,000 random operations leave no record lost, orphaned or out of order', a
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 250, maxLength: 250 }), async (steps) => {
-      const take = await startRide(seen);
-      for (const [index, each] of steps.entries()) await take(each, `step ${index}`);
+      const take = await startBoth(seen);
+      for (const [index, each] of steps.entries()) await take(each, index);
       await take({ name: 'restart' });
     }),
     { numRuns: 20, endOnFailure: true },
   );
   expect([...seen].sort()).toEqual(
-    [...Object.keys(CHANGES), 'archived', 'bikeLimit', 'undoOutdated', 'writeFailed'].sort(),
+    [...Object.keys(CHANGES), 'archived', 'bikeLimit', 'paidOnly', 'undoOutdated', 'writeFailed'].sort(),
   );
 });

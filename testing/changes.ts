@@ -1,6 +1,12 @@
 // The forms' rules, filled in as a rider would and with every question answered "save anyway".
 import { bikeFormOf, saveBike } from '@/domain/bike/form';
 import { findById } from '@/domain/diary';
+import { fuelFormOf } from '@/domain/fuel/form';
+import { saveFillUp } from '@/domain/fuel/rules';
+import { guessColumns } from '@/domain/import/columns';
+import { previewOf } from '@/domain/import/preview';
+import { importHistory } from '@/domain/import/rules';
+import { sheetOf } from '@/domain/import/sheet';
 import { serviceFormOf } from '@/domain/service/form';
 import { saveService } from '@/domain/service/rules';
 import { TODAY } from './diaries';
@@ -15,4 +21,23 @@ export const enterBike = (id, fields) => (diary, context) => {
 export const enterService = (bikeId, id, fields) => (diary, context) => {
   const form = serviceFormOf({ date: TODAY, currency: 'EUR' }, [], context.notation);
   return saveService(bikeId, id, { ...form, types: ['oil'], ...fields }, ANYWAY)(diary, context);
+};
+
+export const enterFillUp = (bikeId, id, fields) => (diary, context) => {
+  const form = fuelFormOf({ date: TODAY, currency: 'EUR', litres: '10' }, context.notation);
+  return saveFillUp(bikeId, id, { ...form, ...fields }, ANYWAY)(diary, context);
+};
+
+/** Imports a spreadsheet whose rows each hold a date, a reading, the work done and a note. */
+export const importRows = (bikeId, rows) => (diary, context) => {
+  const table = [['Date', 'Odometer', 'Work done', 'Notes'], ...rows];
+  const sheet = sheetOf(
+    table.map((cells, index) => ({ line: index + 1, cells })),
+    TODAY,
+  );
+  const target = { records: diary, bike: findById(diary.bikes, bikeId), today: TODAY };
+  const slices = previewOf(sheet, { columns: guessColumns(sheet, TODAY), currency: 'EUR' }, target);
+  let slice = slices.next();
+  while (!slice.done) slice = slices.next();
+  return importHistory(bikeId, slice.value, ANYWAY)(diary, context);
 };
