@@ -7,7 +7,7 @@ import { deleteService, moveService } from '@/domain/service/rules';
 import { changeSettings } from '@/domain/settings';
 import { createRepository } from '@/storage/repository';
 import { ANYWAY, enterBike, enterFillUp, enterService, importRows } from '@/testing/changes';
-import { BIKE_ID, NOW, TODAY, after, contextOf, diaryOf } from '@/testing/diaries';
+import { BIKE_ID, NOW, TODAY, diaryOf } from '@/testing/diaries';
 import { FAULTS, createFaultyStore } from '@/testing/faultyStore';
 import { markDone, putReminder } from '@/testing/reminders';
 import { startTestRuntime } from '@/testing/runtime';
@@ -17,8 +17,8 @@ import { save } from './save';
 const GARAGE = diaryOf({
   bikes: [{}, {}, { archivedAt: NOW }],
   services: bulkyServices(120),
-  fills: [{ date: TODAY, odo: '100', litres: '4.050' }],
-  reminders: [{ dueOdo: '5000', linkedType: 'oil', repeatDistance: '5000' }],
+  fills: ['100', '110'].map((odo) => ({ date: TODAY, odo, litres: '4.050' })),
+  reminders: [{ dueOdo: '5000', linkedType: 'oil', repeatDistance: '5000' }, { dueDate: TODAY }],
   settings: { isPro: true },
 });
 const OTHER_GARAGE = diaryOf({ bike: { name: 'Monster' }, services: bulkyServices(60) });
@@ -58,7 +58,10 @@ function countingIds() {
 describe.each(FAULTS)('when a write %s', (fault) => {
   test.each(CHANGES)('$name is stored whole or not at all', async ({ from = GARAGE, rule, options }) => {
     const { entries: before } = await storing(from);
-    const changed = after(from, rule, contextOf({ newId: countingIds() }));
+    const undisturbed = await startTestRuntime({ entries: new Map(before), newId: countingIds() });
+    await undisturbed.store.dispatch(save(rule, options));
+    const changed = undisturbed.diary();
+    expect(changed).not.toEqual(from);
     const results = new Set();
 
     for (let write = 0, isPastLastWrite = false; !isPastLastWrite; write++) {
