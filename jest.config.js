@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   'standard-navigation',
   'country-to-currency',
+  '@exodus/bytes',
 ];
 
 const shared = {

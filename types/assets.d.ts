@@ -1,4 +1,4 @@
 declare module '*.ttf' {
-  const asset: number;
+  const asset: number | string;
   export default asset;
 }

@@ -38,13 +38,15 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
   const [isLoaded, setLoaded] = useState(false);
   const highlightedId = saved === faded ? undefined : saved?.id;
 
-  useImperativeHandle(ref, () => ({ scrollToRow: (index) => void list.current?.scrollToIndex({ index }) }));
+  useImperativeHandle(ref, () => ({
+    scrollToRow: (index) => void list.current?.scrollToIndex({ index, animated: false }),
+  }));
 
   const bringIntoView = useEffectEvent((id: string): void => {
     const index = rows.findIndex((row) => row.id === id);
     // The newest record stands right beneath the list's header, which is worth seeing too.
-    if (index <= 1) list.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true });
-    else void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    if (index <= 1) list.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true, animated: false });
+    else void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
   });
 
   useEffect(() => {
@@ -64,6 +66,7 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
         renderItem={({ item }) => renderRow(item, item.id === highlightedId)}
         onLoad={() => setLoaded(true)}
         maintainVisibleContentPosition={KEEP_OFFSET}
+        overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...options}
@@ -76,6 +79,9 @@ const idOf = (row: { id: string }): string => row.id;
 
 // Following a row through a change of filter would scroll the search field away.
 const KEEP_OFFSET = { disabled: true };
+
+// The default of two rows a pass lays the first screen out four times over.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 const styles = StyleSheet.create({
   content: { paddingBottom: LIST_END },

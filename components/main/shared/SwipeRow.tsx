@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
-import { pauseIdleWork } from '@/utils/idle';
 import { GAP, GUTTER } from '@/utils/metrics';
 import { SwipeActions, type SwipeActionsProps } from './SwipeActions';
 
@@ -15,16 +14,10 @@ export function SwipeRow({ isReadOnly, children, ...actions }: SwipeRowProps): R
   // A swipeable costs several times its row, so the row paints first.
   const isPainted = useAfterPaint();
   return (
-    <View style={styles.row} onStartShouldSetResponderCapture={holdWhileTouched}>
+    <View style={styles.row}>
       {isPainted && !isReadOnly ? <SwipeActions {...actions}>{children}</SwipeActions> : children}
     </View>
   );
-}
-
-/** Wrapping a row mounts it anew, which would drop a tap that has begun. */
-function holdWhileTouched(): false {
-  pauseIdleWork();
-  return false;
 }
 
 const styles = StyleSheet.create({
