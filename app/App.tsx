@@ -1,10 +1,10 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { View, useColorScheme } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { DialogHost, ToastHost } from '@/components/main/shared';
+import { DialogHost, ToastHost, layout } from '@/components/main/shared';
 import { PaletteContext } from '@/hooks/usePalette';
 import { PALETTES } from '@/utils/palette';
 import { AppNavigator } from './AppNavigator';
@@ -30,14 +30,16 @@ export function App({ runtime, ready }: { runtime: Runtime; ready: Promise<unkno
   return (
     <Provider store={runtime.store}>
       <PaletteContext value={PALETTES[scheme]}>
-        <SafeAreaProvider role="main" initialMetrics={initialWindowMetrics ?? NO_INSETS}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
           <StatusBar style="auto" />
-          <DialogHost>
-            <CrashGuard>
-              <AppNavigator services={runtime.services} />
-            </CrashGuard>
-          </DialogHost>
-          <ToastHost />
+          <View role="main" style={layout.fill}>
+            <DialogHost>
+              <CrashGuard>
+                <AppNavigator services={runtime.services} />
+              </CrashGuard>
+            </DialogHost>
+            <ToastHost />
+          </View>
         </SafeAreaProvider>
       </PaletteContext>
     </Provider>

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginBottom: 2 },
   input: { flex: 1, minWidth: 0, backgroundColor: 'transparent', paddingHorizontal: 0, fontSize: 17 },
   content: { minHeight: TOUCH, minWidth: 0, paddingLeft: 0, paddingRight: 0 },
-  underline: { height: 2 },
+  underline: { height: 1.5 },
   lines: { minHeight: TOUCH * 2 },
   unit: { paddingLeft: 8 },
 });
