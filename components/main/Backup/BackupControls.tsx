@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton, Notice, SwitchRow, layout } from '@/components/main/shared';
+import { ActionButton, Notice, SwitchRow, layout, ProgressNote } from '@/components/main/shared';
 import { useAppDispatch, useAppSelector, useFormats } from '@/hooks/useStore';
 import { backUpNow } from '@/store/paid/backup';
 import { setAutoBackup } from '@/store/paid/connection';
 import { describeFailure } from '@/store/paid/describeFailure';
 import { selectSettings } from '@/store/selectors';
 import { showToast } from '@/utils/toast';
-import { BackupProgress } from './BackupProgress';
 import { useReport } from './useReport';
 
 export function BackupControls(): ReactElement {
@@ -35,7 +34,7 @@ export function BackupControls(): ReactElement {
         disabled={work !== undefined}
         onPress={backUp}
       />
-      {progress && <BackupProgress {...progress} />}
+      {progress && <ProgressNote label={t(`backup.stage.${progress.stage}`)} share={progress.share} />}
       {lastBackupError && !progress && (
         <Notice
           tone={lastBackupError === 'offline' ? 'warning' : 'danger'}

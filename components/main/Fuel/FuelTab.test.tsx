@@ -2,9 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { diaryOf } from '@/testing/diaries';
 import { renderApp, tap, type } from '@/testing/renderApp';
 
-// Its Android module cannot load in Jest.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 test('a second full tank brings the average and its chart', async () => {
   await renderApp({ diary: diaryOf({ fills: [{ date: '2026-06-01', odo: '1000', litres: '9' }] }) });
   fireEvent.press(await screen.findByText('Street Triple'));

@@ -3,9 +3,6 @@ import { createMemoryNotifier } from '@/platform/notifications/memory';
 import { diaryOf } from '@/testing/diaries';
 import { renderApp, tap, type } from '@/testing/renderApp';
 
-// On Android the picker looks for its native half as soon as it is imported.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const PATIENT = { timeout: 30_000 };
 const see = async (text) => expect(await screen.findByText(text, {}, PATIENT)).toBeOnTheScreen();
 

@@ -26,6 +26,7 @@ export { OdometerButton } from './OdometerButton';
 export { OdometerField } from './OdometerField';
 export { Page } from './Page';
 export type { RecordListHandle } from './RecordList';
+export { ProgressNote } from './ProgressNote';
 export { RecordList } from './RecordList';
 export { ReplacementFields } from './ReplacementFields';
 export { ScreenFrame } from './ScreenFrame';
