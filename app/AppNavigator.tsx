@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { OfBike, StackRoutes } from '@/types/navigation.types';
 import type { Services } from '@/types/services.types';
 import { LockedScreen } from './LockedScreen';

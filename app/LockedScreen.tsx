@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/main/shared';
 import { useDialog } from '@/hooks/useDialog';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { comeToFront, startFresh } from '@/store/lifecycle';
 import type { LockReason } from '@/types/storage.types';
 import { showToast } from '@/utils/toast';

@@ -1,5 +1,4 @@
 import { TextInput } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BikeMenuButton } from '@/components/main/Bike/BikeMenuButton';
 import { BikeScreen } from '@/components/main/Bike/BikeScreen';
 import { BikeSummary } from '@/components/main/Service/BikeSummary';
@@ -18,6 +17,8 @@ import {
   SwipeRow,
   TextField,
 } from '@/components/main/shared';
+import { GestureRoot } from '@/components/main/shared/gestureRoot';
+import { loadSwipes } from '@/components/main/shared/loadSwipes';
 import { costOf } from '@/domain/service/costs';
 import { servicesOf } from '@/domain/service/history';
 import { lastDoneIn } from '@/domain/service/lastDone';
@@ -41,7 +42,7 @@ export function warmUp(): AppThunk<void> {
         YearRow,
         ServiceRow,
       ],
-      [RecordList, SwipeRow, Strip, FloatingAction, IconAction, TextInput, GestureHandlerRootView],
+      [RecordList, SwipeRow, Strip, FloatingAction, IconAction, TextInput, GestureRoot],
     ]);
     whenIdle(() => {
       const diary = selectDiary(getState());
@@ -54,5 +55,6 @@ export function warmUp(): AppThunk<void> {
       ];
     });
     whenIdle(() => [FormScreen, TextField, formats.notation]);
+    whenIdle(loadSwipes);
   };
 }

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { replacementFormOf } from '@/domain/odometer/replacements';
 import type { Saved } from '@/store/save';
@@ -9,6 +8,7 @@ import { showToast } from '@/utils/toast';
 import { useDraft, type Draft } from './useDraft';
 import { useQuestionedSave } from './useQuestionedSave';
 import { useFormats } from './useStore';
+import { useTranslation } from './useTranslation';
 import { useUndo } from './useUndo';
 
 export interface Focusable {

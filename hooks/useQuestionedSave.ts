@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { feelSaved } from '@/store/haptic';
 import { save, type SaveResult } from '@/store/save';
 import type { Confirmed, OdoQuestion, Question, Rule } from '@/types/rule.types';
@@ -7,6 +6,7 @@ import { describeQuestion } from '@/utils/describeQuestion';
 import { useAppNavigation } from './useAppNavigation';
 import { useDialog } from './useDialog';
 import { useAppDispatch, useFormats } from './useStore';
+import { useTranslation } from './useTranslation';
 
 /** The rule to save, given the questions that the rider has confirmed so far. */
 export type RuleFor = (confirmed: Confirmed) => Rule;

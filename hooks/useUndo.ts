@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { save, type Saved } from '@/store/save';
 import { showToast } from '@/utils/toast';
 import { useAppDispatch } from './useStore';
+import { useTranslation } from './useTranslation';
 
 /** Takes a save back, and says whether that worked. */
 export function useUndo(): (saved: Saved) => Promise<void> {

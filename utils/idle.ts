@@ -1,27 +1,28 @@
 const PAUSE_AFTER_TOUCH_MS = 600;
 
-const waiting = new Set<() => void>();
-let isScheduled = false;
+const waiting = new Set<() => unknown>();
+let isBusy = false;
 let pausedUntil = 0;
 
-function runNext(): void {
-  isScheduled = false;
+async function runNext(): Promise<void> {
   const [task] = waiting;
-  if (task && performance.now() >= pausedUntil) {
-    waiting.delete(task);
-    task();
+  try {
+    if (task && performance.now() >= pausedUntil && waiting.delete(task)) await task();
+  } catch {
+    // Idle work is only ever a head start or an extra.
   }
+  isBusy = false;
   schedule();
 }
 
 function schedule(): void {
-  if (isScheduled || waiting.size === 0) return;
-  isScheduled = true;
+  if (isBusy || waiting.size === 0) return;
+  isBusy = true;
   requestAnimationFrame(() => setTimeout(runNext, 16));
 }
 
 /** Queues work that no frame needs. One task runs between two frames. Returns a function that cancels it. */
-export function whenIdle(task: () => void): () => void {
+export function whenIdle(task: () => unknown): () => void {
   waiting.add(task);
   schedule();
   return () => void waiting.delete(task);

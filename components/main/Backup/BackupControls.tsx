@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, Notice, SwitchRow, layout, ProgressNote } from '@/components/main/shared';
 import { useAppDispatch, useAppSelector, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { backUpNow } from '@/store/paid/backup';
 import { setAutoBackup } from '@/store/paid/connection';
 import { describeFailure } from '@/store/paid/describeFailure';

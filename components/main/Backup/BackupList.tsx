@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Notice, layout } from '@/components/main/shared';
 import { BACKUPS_KEPT } from '@/domain/drive/files';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { listBackups } from '@/store/paid/connection';
 import { BackupRow } from './BackupRow';
 import { useRestore } from './useRestore';

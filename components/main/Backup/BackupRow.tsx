@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Card, layout } from '@/components/main/shared';
 import { useAppSelector, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { DriveFile } from '@/types/drive.types';
 
 export function BackupRow({ file, onRestore }: { file: DriveFile; onRestore: () => unknown }): ReactElement {

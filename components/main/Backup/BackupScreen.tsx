@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyNote, Page } from '@/components/main/shared';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isDriveSetUp } from '@/store/paid/connection';
 import { selectSettings } from '@/store/selectors';
 import { BackupControls } from './BackupControls';

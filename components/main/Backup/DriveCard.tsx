@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, AppText, Card, Fact, Icon, layout } from '@/components/main/shared';
 import { useAppDispatch, useAppSelector, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { connectDrive } from '@/store/paid/connection';
 import { selectSettings } from '@/store/selectors';
 import { useReport } from './useReport';

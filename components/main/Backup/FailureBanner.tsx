@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/main/shared';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeFailure } from '@/store/paid/describeFailure';
 import type { DriveFault } from '@/types/drive.types';
 import { GAP, GUTTER } from '@/utils/metrics';

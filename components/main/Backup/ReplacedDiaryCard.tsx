@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, AppText, Card, layout } from '@/components/main/shared';
 import { useDialog } from '@/hooks/useDialog';
 import { useAppDispatch, useAppSelector, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { bringBack, forgetReplaced, readReplaced } from '@/store/paid/restore';
 import { selectDiary } from '@/store/selectors';
 import type { Diary } from '@/types/diary.types';

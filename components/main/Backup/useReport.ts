@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/hooks/useTranslation';
 import { i18n } from '@/i18n';
 import type { DriveResult } from '@/store/paid/connection';
 import { showToast } from '@/utils/toast';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   AppText,
@@ -13,6 +12,7 @@ import { bikeFormOf, saveBike } from '@/domain/bike/form';
 import { findById } from '@/domain/diary';
 import { useForm } from '@/hooks/useForm';
 import { useDiary, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { NEW_BIKE } from '@/store/lifecycle';
 import { INSPECTION_COUNTRIES, ODO_UNITS } from '@/types/bike.types';
 import type { ScreenProps } from '@/types/navigation.types';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconAction } from '@/components/main/shared';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDialog, type Choice } from '@/hooks/useDialog';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectSettings } from '@/store/selectors';
 import type { Bike } from '@/types/bike.types';
 import { useBikeActions } from './useBikeActions';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, EmptyNote, Fact, Page, layout } from '@/components/main/shared';
 import { useBike, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function BikeNotesScreen({ route, navigation }: ScreenProps<'BikeNotes'>): ReactElement {

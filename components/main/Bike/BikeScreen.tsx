@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FuelTab } from '@/components/main/Fuel/FuelTab';
 import { RemindersTab } from '@/components/main/Reminder/RemindersTab';
@@ -8,6 +7,7 @@ import { ServicesTab } from '@/components/main/Service/ServicesTab';
 import { Notice, ScreenHeader, TAB_NAVIGATOR, layout } from '@/components/main/shared';
 import { dayOf } from '@/domain/days';
 import { useBike, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { BikeTabRoutes, ScreenProps } from '@/types/navigation.types';
 import { describeBike } from '@/utils/describe';
 import { GUTTER } from '@/utils/metrics';

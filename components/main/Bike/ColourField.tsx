@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BikeBadge, FieldGroup, Tappable } from '@/components/main/shared';
 import { themed } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import { BIKE_COLOURS, type BikeColour } from '@/types/bike.types';
 
 interface ColourFieldProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormScreen, OdometerField } from '@/components/main/shared';
 import { readingFormOf, updateOdometer } from '@/domain/odometer/entry';
 import { useForm } from '@/hooks/useForm';
 import { useBike, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function OdometerScreen({ route, navigation }: ScreenProps<'Odometer'>): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServiceActions } from '@/components/main/Service/useServiceActions';
 import { ActionButton, AppText, FormScreen, ReplacementFields } from '@/components/main/shared';
 import { findById } from '@/domain/diary';
@@ -8,6 +7,7 @@ import { currentReadingOf } from '@/domain/odometer/totals';
 import { useShowSaved } from '@/hooks/useAppNavigation';
 import { useForm } from '@/hooks/useForm';
 import { useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function ReplacementScreen({ route, navigation }: ScreenProps<'Replacement'>): ReactElement {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { archiveBike, countRecordsOf, deleteBike, unarchiveBike } from '@/domain/bike/garage';
 import { hasRoomForBike } from '@/domain/tier';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
 import { useDialog } from '@/hooks/useDialog';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 
 type BikeActions = Record<'archive' | 'unarchive' | 'remove', (bike: Bike) => Promise<void>>;

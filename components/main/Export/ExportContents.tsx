@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/main/shared';
 import { readRange } from '@/domain/export/request';
 import { selectionOf } from '@/domain/export/selection';
 import { useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { ExportForm } from '@/types/export.types';
 import { dotted } from '@/utils/describe';

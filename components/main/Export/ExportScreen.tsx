@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import {
   ActionButton,
@@ -12,6 +11,7 @@ import {
   layout,
 } from '@/components/main/shared';
 import { useBike } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EXPORT_FORMATS, PDF_PARTS } from '@/types/export.types';
 import type { ScreenProps } from '@/types/navigation.types';
 import { GAP } from '@/utils/metrics';

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { shareHistory, type ExportResult } from '@/store/export/shareHistory';
 import type { ExportForm } from '@/types/export.types';
 import { describeProblem } from '@/utils/describe';

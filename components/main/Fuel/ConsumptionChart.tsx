@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { G, Line, Rect, Svg, Text } from 'react-native-svg';
 import { FieldNote, layout } from '@/components/main/shared';
 import { usePalette } from '@/hooks/usePalette';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { FuelYear } from '@/types/fuel.types';
 import type { ConsumptionScale } from '@/utils/describeFuel';
 import { FACES } from '@/utils/metrics';

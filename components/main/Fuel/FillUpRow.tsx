@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, FieldNote, SwipeRow, layout } from '@/components/main/shared';
 import { unusualExcess } from '@/domain/fuel/consumption';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { FillUp, FuelUse } from '@/types/fuel.types';
 import { dotted } from '@/utils/describe';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   CostField,
@@ -16,6 +15,7 @@ import { saveFillUp } from '@/domain/fuel/rules';
 import { useShowSaved } from '@/hooks/useAppNavigation';
 import { useForm } from '@/hooks/useForm';
 import { useAppSelector, useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectCurrency } from '@/store/selectors';
 import type { ScreenProps } from '@/types/navigation.types';
 import { LITRE } from '@/utils/describeFuel';

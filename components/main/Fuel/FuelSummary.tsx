@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, FieldNote } from '@/components/main/shared';
 import { UNUSUAL_PERCENT } from '@/domain/fuel/consumption';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { OdoUnit } from '@/types/bike.types';
 import type { FuelYear } from '@/types/fuel.types';
 import type { ConsumptionScale } from '@/utils/describeFuel';

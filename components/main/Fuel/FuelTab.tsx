@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyNote, FloatingAction, RecordList, layout } from '@/components/main/shared';
 import { fillUpsOf } from '@/domain/fuel/fillUps';
 import { fuelYearOf } from '@/domain/fuel/year';
 import { useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { BikeTabProps } from '@/types/navigation.types';
 import { consumptionScale } from '@/utils/describeFuel';
 import { FillUpRow } from './FillUpRow';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { deleteFillUp } from '@/domain/fuel/rules';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export interface FuelActions {
   /** Opens the form on the fill-up `entryId`, or on a new one. */

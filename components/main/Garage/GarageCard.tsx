@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NextReminder } from '@/components/main/Reminder/NextReminder';
 import { OverdueBadge } from '@/components/main/Reminder/OverdueBadge';
@@ -19,6 +18,7 @@ import { servicesOf } from '@/domain/service/history';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { themed } from '@/hooks/usePalette';
 import { useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { describeAge, describeBike, describeWork, dotted } from '@/utils/describe';
 import { GAP, GUTTER } from '@/utils/metrics';

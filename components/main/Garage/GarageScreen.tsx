@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackupBanner } from '@/components/main/Backup/BackupBanner';
 import { ActionButton, EmptyNote, ScreenHeader, SwitchRow, layout } from '@/components/main/shared';
 import { hasRoomForBike } from '@/domain/tier';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { GUTTER } from '@/utils/metrics';
 import { GarageCard } from './GarageCard';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, BikeBadge, Card, IconAction, Page, layout } from '@/components/main/shared';
 import { colourOf } from '@/domain/bike/colour';
 import { shiftBike } from '@/domain/bike/garage';
 import { useChange } from '@/hooks/useChange';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { GAP } from '@/utils/metrics';
 
 export function ReorderScreen(): ReactElement {

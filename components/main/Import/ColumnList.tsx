@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FieldNote, Icon, Tappable, layout } from '@/components/main/shared';
 import { assignColumn, sampleOf, spareColumns } from '@/domain/import/columns';
 import { useDialog } from '@/hooks/useDialog';
 import { themed } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import {
   CHOSEN_COLUMNS,
   type ChosenColumn,

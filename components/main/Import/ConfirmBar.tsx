@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton, AppText } from '@/components/main/shared';
@@ -8,6 +7,7 @@ import { importHistory } from '@/domain/import/rules';
 import { useShowSaved } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
 import { themed } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { OpenFile } from '@/store/import/thunks';
 import { dotted } from '@/utils/describe';
 import { GAP, GUTTER } from '@/utils/metrics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Chip, FieldGroup } from '@/components/main/shared';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ImportChoices, ImportPreview } from '@/types/import.types';
 
 interface DoubtsProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card } from '@/components/main/shared';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function ExampleTable(): ReactElement {
   const { t } = useTranslation();

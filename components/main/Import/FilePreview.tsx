@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, AppText, CurrencyButton, layout } from '@/components/main/shared';
 import { openPoint } from '@/domain/import/preview';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { OpenFile } from '@/store/import/thunks';
 import type { ImportChoices } from '@/types/import.types';
 import { ColumnList } from './ColumnList';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/main/shared';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ImportPreview, Sheet } from '@/types/import.types';
 import { describeUnread, excerptOf } from '@/utils/csv/describeRows';
 import { describeQuestion } from '@/utils/describeQuestion';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNote, Notice, Page, layout } from '@/components/main/shared';
 import { useBike } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/types/navigation.types';
 import { ConfirmBar } from './ConfirmBar';
 import { ExampleTable } from './ExampleTable';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, AppText, Card, layout, type CardTint } from '@/components/main/shared';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 100;

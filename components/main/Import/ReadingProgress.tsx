@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ProgressNote } from '@/components/main/shared';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function ReadingProgress({ done }: { done: number }): ReactElement {
   const { t } = useTranslation();

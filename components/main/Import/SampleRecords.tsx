@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, layout } from '@/components/main/shared';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ImportPreview } from '@/types/import.types';
 import { describeRecord } from '@/utils/csv/describeRows';
 import { dotted } from '@/utils/describe';

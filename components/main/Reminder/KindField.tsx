@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/main/shared';
 import { isLocked } from '@/domain/reminder/standing';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDialog } from '@/hooks/useDialog';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { REMINDER_KINDS, type ReminderKind } from '@/types/reminder.types';
 

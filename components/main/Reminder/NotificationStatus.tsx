@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, AppText, FieldGroup, Icon, layout } from '@/components/main/shared';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { usePermissionAction } from './usePermissionAction';
 
 export function NotificationStatus(): ReactElement | null {

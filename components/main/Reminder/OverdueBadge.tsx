@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/main/shared';
 import { themed } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { useStandings } from './useStandings';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/main/shared';
 import { resumeReminders } from '@/domain/reminder/rules';
 import { useChange } from '@/hooks/useChange';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { GAP, GUTTER } from '@/utils/metrics';
 import { usePermissionAction } from './usePermissionAction';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, Card, IconAction, SwipeRow, Tappable, layout } from '@/components/main/shared';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { Standing } from '@/types/reminder.types';
 import { GAP, GUTTER } from '@/utils/metrics';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyNote, FloatingAction, RecordList, layout } from '@/components/main/shared';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBike } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { BikeTabProps } from '@/types/navigation.types';
 import { ReminderNotices } from './ReminderNotices';
 import { ReminderRow } from './ReminderRow';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { askToNotify, openNotificationSettings } from '@/store/notifications/permission';
 
 /** The step that would let notifications through, if there is one. */

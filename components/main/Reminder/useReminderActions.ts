@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { deleteReminder } from '@/domain/reminder/rules';
 import { isLocked } from '@/domain/reminder/standing';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Reminder } from '@/types/reminder.types';
 
 export type ReminderActions = Record<'edit' | 'markDone' | 'remove', (reminder: Reminder) => unknown>;

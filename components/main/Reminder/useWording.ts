@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { Wording } from '@/utils/describeReminder';
 

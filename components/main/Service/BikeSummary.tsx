@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, BikeBadge, Card, Icon, OdometerButton, Tappable, layout } from '@/components/main/shared';
 import { colourOf } from '@/domain/bike/colour';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { GAP, GUTTER } from '@/utils/metrics';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppText, Card, EmptyNote, FieldNote, Page, layout } from '@/components/main/shared';
@@ -7,6 +6,7 @@ import { currentReadingOf } from '@/domain/odometer/totals';
 import { summariseCosts } from '@/domain/service/costs';
 import { servicesOf } from '@/domain/service/history';
 import { useBike, useDiary, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/types/navigation.types';
 import { dotted } from '@/utils/describe';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { detailFieldOf } from '@/domain/service/form';
 import { pastDetails } from '@/domain/service/suggestions';
 import type { Form } from '@/hooks/useForm';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ServiceForm } from '@/types/service.types';
 import { SuggestingField } from './SuggestingField';
 

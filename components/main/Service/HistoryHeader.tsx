@@ -13,7 +13,7 @@ import { SearchField } from './SearchField';
 interface HistoryHeaderProps {
   bike: Bike;
   filter: HistoryFilter;
-  onFilter: (filter: HistoryFilter) => void;
+  onFilter: (change: Partial<HistoryFilter>) => void;
 }
 
 export function HistoryHeader({ bike, filter, onFilter }: HistoryHeaderProps): ReactElement {
@@ -22,11 +22,11 @@ export function HistoryHeader({ bike, filter, onFilter }: HistoryHeaderProps): R
     <View style={styles.header}>
       <BikeSummary bike={bike} />
       {!bike.archivedAt && <DueStrip bike={bike} />}
-      <LastDoneTiles bike={bike} selected={filter.type} onSelect={(type) => onFilter({ ...filter, type })} />
+      <LastDoneTiles bike={bike} selected={filter.type} onSelect={(type) => onFilter({ type })} />
       {history.length > 0 && (
         <SearchField
           value={filter.query}
-          onChange={(query) => onFilter({ ...filter, query })}
+          onChange={(query) => onFilter({ query })}
           // Folding the texts while the keyboard opens keeps the first keystroke quick.
           onFocus={() => searchTextsOf(history)}
         />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, SERVICE_ICONS, layout } from '@/components/main/shared';
 import type { LastDone } from '@/domain/service/lastDone';
 import { useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { OdoUnit } from '@/types/bike.types';
 import type { Tenths } from '@/types/common.types';
 import type { ServiceType } from '@/types/service.types';

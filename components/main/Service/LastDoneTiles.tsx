@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Strip } from '@/components/main/shared';
 import { currentReadingOf } from '@/domain/odometer/totals';
@@ -7,6 +6,7 @@ import { servicesOf } from '@/domain/service/history';
 import { lastDoneIn } from '@/domain/service/lastDone';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { ServiceType } from '@/types/service.types';
 import { LastDoneTile, TILE_WIDTH } from './LastDoneTile';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkRow } from '@/components/main/shared';
 import { moveService } from '@/domain/service/rules';
@@ -7,6 +6,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
 import { useDialog } from '@/hooks/useDialog';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useServiceActions } from './useServiceActions';
 
 export function RecordActions({ bikeId, sessionId }: { bikeId: string; sessionId: string }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Icon, SwipeRow, layout } from '@/components/main/shared';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { ReplacementEntry } from '@/types/service.types';
 import { dotted } from '@/utils/describe';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, IconAction, layout } from '@/components/main/shared';
 import { themed, usePalette } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import { FACES, GUTTER, TOUCH } from '@/utils/metrics';
 
 interface SearchFieldProps {

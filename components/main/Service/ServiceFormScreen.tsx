@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkedReminders } from '@/components/main/Reminder/LinkedReminders';
 import { CostField, DateField, FormScreen, Notice, OdometerField, TextField } from '@/components/main/shared';
 import { findById } from '@/domain/diary';
@@ -10,6 +9,7 @@ import { pastLabels, pastWorkshops } from '@/domain/service/suggestions';
 import { useShowSaved } from '@/hooks/useAppNavigation';
 import { useForm } from '@/hooks/useForm';
 import { useAppSelector, useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUndo } from '@/hooks/useUndo';
 import type { Saved } from '@/store/save';
 import { selectCurrency } from '@/store/selectors';

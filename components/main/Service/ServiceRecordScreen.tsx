@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Fact, FieldNote, Icon, Page, SERVICE_ICONS, layout } from '@/components/main/shared';
 import { findById } from '@/domain/diary';
@@ -7,6 +6,7 @@ import { toTenths } from '@/domain/distance';
 import { servicesOf } from '@/domain/service/history';
 import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { useBike, useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ScreenProps } from '@/types/navigation.types';
 import { describeAge, describeItem, dotted, inChipOrder } from '@/utils/describe';
 import { RecordActions } from './RecordActions';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SwipeRow, layout } from '@/components/main/shared';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { Tenths } from '@/types/common.types';
 import type { ServiceEntry } from '@/types/service.types';

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   EmptyNote,
@@ -14,6 +13,7 @@ import { filterHistory, type HistoryFilter } from '@/domain/service/search';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDialog } from '@/hooks/useDialog';
 import { useBike, useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { BikeTabProps } from '@/types/navigation.types';
 import type { HistoryRow } from '@/types/service.types';
 import { HistoryHeader } from './HistoryHeader';
@@ -33,15 +33,17 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
   const actions = useServiceActions(bikeId);
   const list = useRef<RecordListHandle>(null);
 
-  // A save clears the filter, which might hide the saved record.
-  const [filtering, setFiltering] = useState({ filter: NO_FILTER, since: saved });
-  const filter = filtering.since === saved ? filtering.filter : NO_FILTER;
-  const setFilter = (next: HistoryFilter): void => setFiltering({ filter: next, since: saved });
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [lastSaved, setLastSaved] = useState(saved);
+  if (saved !== lastSaved) {
+    // The filter might hide the record that was just saved.
+    setLastSaved(saved);
+    setFilter(NO_FILTER);
+  }
 
+  const typeNames = t('serviceType', { returnObjects: true });
   const history = historyOf(diary, bike);
-  const { rows, headingIndices } = withYearHeadings(
-    filterHistory(history, filter, t('serviceType', { returnObjects: true })),
-  );
+  const { rows, headingIndices } = withYearHeadings(filterHistory(history, filter, typeNames));
   const sincePrevious = filter.type && distancesSincePrevious(servicesOf(diary, bike), filter.type);
 
   const jumpToYear = async (): Promise<void> => {
@@ -97,7 +99,13 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
         renderRow={renderRow}
         getItemType={kindOf}
         stickyHeaderIndices={headingIndices}
-        ListHeaderComponent={<HistoryHeader bike={bike} filter={filter} onFilter={setFilter} />}
+        ListHeaderComponent={
+          <HistoryHeader
+            bike={bike}
+            filter={filter}
+            onFilter={(change) => setFilter((last) => ({ ...last, ...change }))}
+          />
+        }
         ListEmptyComponent={empty}
       />
       {!bike.archivedAt && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, FieldGroup, SERVICE_ICONS } from '@/components/main/shared';
+import { useTranslation } from '@/hooks/useTranslation';
 import { SERVICE_TYPES, type ServiceType } from '@/types/service.types';
 
 interface TypeChipsProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tappable, layout } from '@/components/main/shared';
 import { costOf } from '@/domain/service/costs';
 import { themed } from '@/hooks/usePalette';
 import { useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { YearHeading } from '@/types/service.types';
 import { dotted } from '@/utils/describe';
 import { GUTTER } from '@/utils/metrics';

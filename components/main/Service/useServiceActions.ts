@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { deleteReplacement } from '@/domain/odometer/replacements';
 import { deleteService } from '@/domain/service/rules';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export type ServiceActions = Record<'open' | 'edit' | 'editReplacement', (id: string) => void> &
   Record<'remove' | 'removeReplacement', (id: string) => Promise<boolean>>;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NotificationStatus } from '@/components/main/Reminder/NotificationStatus';
 import {
@@ -17,6 +16,7 @@ import { changeSettings } from '@/domain/settings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectCurrency, selectSettings } from '@/store/selectors';
 import { FUEL_UNITS } from '@/types/fuel.types';
 import { LANGUAGE_CHOICES, type Language, type Preferences } from '@/types/settings.types';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/main/shared';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { PurchaseStep } from '@/store/paid/slice';
 
 export function PurchaseNotice({ step, isPro }: { step: PurchaseStep; isPro: boolean }): ReactElement | null {

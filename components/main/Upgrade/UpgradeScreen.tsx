@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, AppText, Card, Notice, Page, layout } from '@/components/main/shared';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { askStore, checkPurchase, clearPurchaseStep, loadOffer } from '@/store/paid/purchase';
 import { selectSettings } from '@/store/selectors';
 import { FeatureRow } from './FeatureRow';

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { dayOf, noonOf } from '@/domain/days';
 import { FIRST_YEAR } from '@/domain/limits';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ActionButton } from './ActionButton';
 import type { CalendarButtonProps } from './CalendarButton.types';
 import { DialogFrame } from './DialogFrame';

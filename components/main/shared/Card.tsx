@@ -2,7 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themed } from '@/hooks/usePalette';
 import { GUTTER, RADIUS, SHADOW } from '@/utils/metrics';
-import { SwipeContext } from './swipeContext';
+import { SwipedContext } from './swipeContext';
 import { Tappable } from './Tappable';
 
 export type CardTint = 'plain' | 'accent' | 'warning' | 'danger';
@@ -16,7 +16,7 @@ interface CardProps extends ViewProps {
 export function Card({ tint = 'plain', onPress, style, children, ...view }: CardProps): ReactElement {
   const styles = useStyles();
   // In a browser, the mouse's release at the end of a swipe is also a click.
-  const isSwiped = useContext(SwipeContext).phase !== 'closed';
+  const isSwiped = useContext(SwipedContext) !== undefined;
   const look = [styles.card, styles[tint], style];
   return onPress ? (
     <Tappable {...view} onPress={() => isSwiped || onPress()} style={look}>

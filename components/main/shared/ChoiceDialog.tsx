@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Choice, DialogRequest } from '@/hooks/useDialog';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Chip } from './Chip';

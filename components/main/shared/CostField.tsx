@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FieldBinding } from '@/hooks/useForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CurrencyButton } from './CurrencyButton';
 import { NumberField } from './NumberField';
 

@@ -1,8 +1,8 @@
 import currencyOfCountry from 'country-to-currency';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDialog } from '@/hooks/useDialog';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 
 const USUAL = ['EUR', 'GBP', 'CHF', 'USD'];

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { dateForInput, readDate } from '@/domain/dates';
 import { useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { CalendarButton } from './CalendarButton';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,17 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardProvider,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Form } from '@/hooks/useForm';
 import { themed } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import { GAP, GUTTER } from '@/utils/metrics';
 import { hideToast } from '@/utils/toast';
 import { ActionButton } from './ActionButton';
+import { KeyboardAwareScrollView, KeyboardProvider, KeyboardStickyView } from './keyboard';
 import { layout } from './layout';
 import { Notice } from './Notice';
 import { PaperLook } from './PaperLook';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toTenths } from '@/domain/distance';
 import { currentReadingOf } from '@/domain/odometer/totals';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiary, useFormats, useToday } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { describeAge, dotted } from '@/utils/describe';
 import { AppText } from './AppText';

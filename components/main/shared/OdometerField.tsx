@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { currentReadingOf } from '@/domain/odometer/totals';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useDiary, useFormats } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike, OdoUnit } from '@/types/bike.types';
 import { Card } from './Card';
 import { layout } from './layout';

@@ -9,11 +9,16 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { SavedRecord } from '@/types/navigation.types';
 import { LIST_END } from '@/utils/metrics';
+import { GestureRoot } from './gestureRoot';
+import { layout } from './layout';
 
 const HIGHLIGHT_MS = 4000;
+
+/** Points of rows kept ready beyond the screen. Each one is drawn again with every keystroke of a search. */
+const DRAW_AHEAD = 150;
 
 export interface RecordListHandle {
   scrollToRow: (index: number) => void;
@@ -36,6 +41,7 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
   const list = useRef<FlashListRef<Row>>(null);
   const [faded, setFaded] = useState<SavedRecord>();
   const [isLoaded, setLoaded] = useState(false);
+  const isPainted = useAfterPaint();
   const highlightedId = saved === faded ? undefined : saved?.id;
 
   useImperativeHandle(ref, () => ({
@@ -58,7 +64,7 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
 
   // The gesture root stands here and not around the app, so that the Garage starts without it.
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={layout.fill}>
       <FlashList
         ref={list}
         data={rows}
@@ -66,12 +72,13 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
         renderItem={({ item }) => renderRow(item, item.id === highlightedId)}
         onLoad={() => setLoaded(true)}
         maintainVisibleContentPosition={KEEP_OFFSET}
+        drawDistance={isPainted ? DRAW_AHEAD : 0}
         overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...options}
       />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FieldBinding } from '@/hooks/useForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { OdoUnit } from '@/types/bike.types';
 import type { ReplacementForm } from '@/types/odometer.types';
 import { DateField } from './DateField';

@@ -4,8 +4,8 @@ import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { SwipeContext, type SwipeAction, type SwipePhase } from './swipeContext';
-import { SwipePart } from './SwipePart';
+import { SwipeButton } from './SwipeButton';
+import { RowContentContext, SwipedContext, type SwipeAction } from './swipeContext';
 
 export interface SwipeActionsProps {
   /** The record's id: a list reuses a row for another record as it scrolls. */
@@ -23,12 +23,12 @@ function closeOthers(row: SwipeableMethods | null): void {
   if (row) openRows.add(row);
 }
 
-const renderEdit = (): ReactElement => <SwipePart part="edit" />;
-const renderDelete = (): ReactElement => <SwipePart part="delete" />;
+const renderContent = (content: ReactNode): ReactNode => content;
 
 export function SwipeActions({ id, onEdit, onDelete, children }: SwipeActionsProps): ReactElement {
   const row = useRef<SwipeableMethods>(null);
-  const [phase, setPhase] = useState<SwipePhase>('closed');
+  const [phase, setPhase] = useState<'closed' | 'moved' | 'editOpen'>('closed');
+  const isEditOpen = phase === 'editOpen';
 
   useEffect(() => {
     if (row.current && openRows.delete(row.current)) row.current.close();
@@ -39,32 +39,39 @@ export function SwipeActions({ id, onEdit, onDelete, children }: SwipeActionsPro
     (action === 'edit' ? onEdit : onDelete)();
   };
 
-  // The record passes by context, so that reusing the row does not rebuild the swipeable's gestures.
   return (
-    <SwipeContext value={{ content: children, phase, act }}>
-      <View>
-        <Swipeable
-          ref={row}
-          containerStyle={styles.swipeable}
-          overshootLeft={false}
-          overshootRight={false}
-          onSwipeableOpenStartDrag={() => {
-            closeOthers(row.current);
-            setPhase('moved');
-          }}
-          onSwipeableOpen={(direction) => setPhase(direction === SwipeDirection.RIGHT ? 'editOpen' : 'moved')}
-          onSwipeableCloseStartDrag={() => setPhase('moved')}
-          onSwipeableWillClose={() => setPhase((last) => (last === 'editOpen' ? 'moved' : last))}
-          onSwipeableClose={() => setPhase('closed')}
-          renderLeftActions={renderEdit}
-          renderRightActions={renderDelete}
-        >
-          <SwipePart part="content" />
-        </Swipeable>
-        {/* The swipeable's unseen Delete layer would take the taps meant for an Edit beneath it. */}
-        {phase === 'editOpen' && <SwipePart part="edit" isOnTop />}
-      </View>
-    </SwipeContext>
+    <SwipedContext value={phase === 'closed' ? undefined : act}>
+      <RowContentContext value={children}>
+        <View>
+          <Swipeable
+            ref={row}
+            containerStyle={styles.swipeable}
+            overshootLeft={false}
+            overshootRight={false}
+            onSwipeableOpenStartDrag={() => {
+              closeOthers(row.current);
+              setPhase('moved');
+            }}
+            onSwipeableOpen={(direction) =>
+              setPhase(direction === SwipeDirection.RIGHT ? 'editOpen' : 'moved')
+            }
+            onSwipeableCloseStartDrag={() => setPhase('moved')}
+            onSwipeableWillClose={() => setPhase((last) => (last === 'editOpen' ? 'moved' : last))}
+            onSwipeableClose={() => setPhase('closed')}
+            renderLeftActions={() => (
+              <SwipeButton action="edit" place={isEditOpen ? 'frameOnly' : 'behind'} />
+            )}
+            renderRightActions={() => (
+              <SwipeButton action="delete" place={isEditOpen ? 'frameOnly' : 'behind'} />
+            )}
+          >
+            <RowContentContext.Consumer>{renderContent}</RowContentContext.Consumer>
+          </Swipeable>
+          {/* The swipeable's unseen Delete layer would take the taps meant for an Edit beneath it. */}
+          {isEditOpen && <SwipeButton action="edit" place="onTop" />}
+        </View>
+      </RowContentContext>
+    </SwipedContext>
   );
 }
 

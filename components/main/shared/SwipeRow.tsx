@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { whenIdle } from '@/utils/idle';
 import { GAP, GUTTER } from '@/utils/metrics';
-import { SwipeActions, type SwipeActionsProps } from './SwipeActions';
+import { loadSwipes, type Swipes } from './loadSwipes';
+import type { SwipeActionsProps } from './SwipeActions';
 
 interface SwipeRowProps extends SwipeActionsProps {
   /** An archived bike's rows do not swipe. */
@@ -11,11 +12,13 @@ interface SwipeRowProps extends SwipeActionsProps {
 
 /** A row of a `RecordList`: swipe right to edit, left to delete. Both must also be reachable by tapping. */
 export function SwipeRow({ isReadOnly, children, ...actions }: SwipeRowProps): ReactElement {
+  const [swipes, setSwipes] = useState<Swipes>();
   // A swipeable costs several times its row, so the row paints first.
-  const isPainted = useAfterPaint();
+  useEffect(() => whenIdle(() => loadSwipes().then(setSwipes)), []);
+
   return (
     <View style={styles.row}>
-      {isPainted && !isReadOnly ? <SwipeActions {...actions}>{children}</SwipeActions> : children}
+      {swipes && !isReadOnly ? <swipes.SwipeActions {...actions}>{children}</swipes.SwipeActions> : children}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { themed } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { IconName } from '@/types/icon.types';
 import type { BikeTabRoutes, HomeTabRoutes } from '@/types/navigation.types';
 import { AppText } from './AppText';

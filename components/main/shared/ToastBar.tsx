@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { themed } from '@/hooks/usePalette';
+import { useTranslation } from '@/hooks/useTranslation';
 import { GUTTER, RADIUS, TOUCH } from '@/utils/metrics';
 import { hideToast, type ToastContent } from '@/utils/toast';
 import { AppText } from './AppText';
