@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, useColorScheme } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { DialogHost, ToastHost, layout } from '@/components/main/shared';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { PaletteContext } from '@/hooks/usePalette';
 import { TranslationContext } from '@/hooks/useTranslation';
 import { PALETTES } from '@/utils/palette';
@@ -18,6 +19,7 @@ const NO_INSETS = {
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const isPainted = useAfterPaint();
   return (
     <TranslationContext value={{ t }}>
       <PaletteContext value={palette}>
@@ -25,7 +27,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
           <StatusBar style="auto" />
           <View role="main" style={layout.fill}>
             <DialogHost>{children}</DialogHost>
-            <ToastHost />
+            {isPainted && <ToastHost />}
           </View>
         </SafeAreaProvider>
       </PaletteContext>

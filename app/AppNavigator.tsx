@@ -26,6 +26,9 @@ const BACKUP_FIRST = { routes: [{ name: 'Home' }, { name: 'Backup' }] };
 
 const bikeIdOf = ({ params }: { params?: object }): string | undefined => (params as Partial<OfBike>)?.bikeId;
 
+// A route with the same id is reused as it stands, and a form must never show one record's text for another.
+const paramsOf = ({ params }: { params?: object }): string | undefined => JSON.stringify(params);
+
 export function AppNavigator({ services }: { services: Services }): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -49,7 +52,12 @@ export function AppNavigator({ services }: { services: Services }): ReactElement
         screenLayout={({ route, children }) => <RouteGate bikeId={bikeIdOf(route)}>{children}</RouteGate>}
       >
         {(Object.keys(SCREENS) as (keyof StackRoutes)[]).map((name) => (
-          <Stack.Screen key={name} name={name} getId={bikeIdOf} getComponent={SCREENS[name] as never} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            getId={name === 'Bike' ? bikeIdOf : paramsOf}
+            getComponent={SCREENS[name] as never}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,10 +6,11 @@ import { i18n } from '@/i18n';
 import { selectBike } from '@/store/selectors';
 import type { RootState } from '@/store/state';
 import type { Services } from '@/types/services.types';
+import { whenIdle } from '@/utils/idle';
 import { showToast } from '@/utils/toast';
 import { navigationRef } from './navigationRef';
 
-/** Opens a bike's Reminders tab when its notification is tapped. */
+/** Opens a bike's Reminders tab when its notification is tapped. An open form closes, and keeps its draft. */
 export function useNotificationTaps({ notifier }: Services): void {
   const store = useStore<RootState>();
   const isPainted = useAfterPaint();
@@ -20,8 +21,10 @@ export function useNotificationTaps({ notifier }: Services): void {
     if (!isPainted || !isOpen) return undefined;
     return notifier.onTap((bikeId) => {
       if (selectBike(store.getState(), bikeId))
-        navigationRef.navigate('Bike', { bikeId, screen: 'Reminders' }, { pop: true });
-      else showToast({ text: i18n.t('notification.bikeGone') });
+        navigationRef.reset({
+          routes: [{ name: 'Home' }, { name: 'Bike', params: { bikeId, screen: 'Reminders' } }],
+        });
+      else whenIdle(() => showToast({ text: i18n.t('notification.bikeGone') }));
     });
   }, [isPainted, isOpen, notifier, store]);
 }

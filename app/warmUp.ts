@@ -18,9 +18,9 @@ import {
   TextField,
 } from '@/components/main/shared';
 import { GestureRoot } from '@/components/main/shared/gestureRoot';
-import { loadSwipes } from '@/components/main/shared/loadSwipes';
+import { prefetchSwipes } from '@/components/main/shared/loadSwipes';
 import { costOf } from '@/domain/service/costs';
-import { servicesOf } from '@/domain/service/history';
+import { historyOf, withYearHeadings } from '@/domain/service/history';
 import { lastDoneIn } from '@/domain/service/lastDone';
 import { selectDiary, selectFormats, selectToday } from '@/store/selectors';
 import type { AppThunk } from '@/store/state';
@@ -47,14 +47,13 @@ export function warmUp(): AppThunk<void> {
     whenIdle(() => {
       const diary = selectDiary(getState());
       const [bike] = diary.bikes;
-      const services = bike ? servicesOf(diary, bike) : [];
-      return [
-        lastDoneIn(services),
-        formats.totals(costOf(services.slice(0, 1))),
-        formats.date(selectToday(getState())),
-      ];
+      if (!bike) return;
+      withYearHeadings(historyOf(diary, bike));
+      const lastDone = lastDoneIn(historyOf(diary, bike));
+      formats.totals(costOf(lastDone.map(({ entry }) => entry)));
+      formats.date(selectToday(getState()));
     });
     whenIdle(() => [FormScreen, TextField, formats.notation]);
-    whenIdle(loadSwipes);
+    whenIdle(prefetchSwipes);
   };
 }

@@ -3,7 +3,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import type { Day } from '@/types/common.types';
 
 /** The local calendar day of an instant. */
@@ -13,7 +12,7 @@ export function dayOf(instant: Date): Day {
 
 /** Local noon of a day, which no clock change skips or moves to another day. */
 export function noonOf(day: Day): Date {
-  return parseISO(`${day}T12:00`);
+  return new Date(`${day}T12:00:00`);
 }
 
 export function plusDays(day: Day, days: number): Day {

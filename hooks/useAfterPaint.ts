@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { whenIdle } from '@/utils/idle';
+import { afterPaint } from '@/utils/idle';
 
-/** False for a component's first frames and true from then on, so that slow extras never delay them. */
+/** False for a component's first frame and true from then on, so that slow extras never delay it. */
 export function useAfterPaint(): boolean {
   const [isPainted, setPainted] = useState(false);
-  useEffect(() => whenIdle(() => setPainted(true)), []);
+  useEffect(() => afterPaint(() => setPainted(true)), []);
   return isPainted;
 }

@@ -28,3 +28,6 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 const EXPECTED_NOISE = /not wrapped in act|callbacks in the gesture are worklets/;
 const reportError = console.error;
 console.error = (...parts) => EXPECTED_NOISE.test(String(parts[0])) || reportError(...parts);
+
+// Metro compiles this call away.
+globalThis.__prefetchImport = () => undefined;

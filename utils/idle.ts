@@ -1,8 +1,21 @@
+const FRAME_MS = 16;
 const PAUSE_AFTER_TOUCH_MS = 600;
 
 const waiting = new Set<() => unknown>();
 let isBusy = false;
 let pausedUntil = 0;
+
+/** Runs `task` once the coming frame is on the screen. Returns a function that cancels it. */
+export function afterPaint(task: () => unknown): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(task, FRAME_MS);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
 
 async function runNext(): Promise<void> {
   const [task] = waiting;
@@ -18,7 +31,7 @@ async function runNext(): Promise<void> {
 function schedule(): void {
   if (isBusy || waiting.size === 0) return;
   isBusy = true;
-  requestAnimationFrame(() => setTimeout(runNext, 16));
+  afterPaint(runNext);
 }
 
 /** Queues work that no frame needs. One task runs between two frames. Returns a function that cancels it. */

@@ -2,13 +2,15 @@ import { weakMapMemoize } from 'reselect';
 import type { Bike } from '@/types/bike.types';
 import type { Day, Tenths } from '@/types/common.types';
 import type { Records } from '@/types/diary.types';
-import type {
-  HistoryEntry,
-  HistoryRow,
-  ServiceEntry,
-  ServiceItem,
-  ServiceSession,
-  YearHeading,
+import {
+  SERVICE_TYPES,
+  type HistoryEntry,
+  type HistoryRow,
+  type ServiceEntry,
+  type ServiceItem,
+  type ServiceSession,
+  type ServiceType,
+  type YearHeading,
 } from '@/types/service.types';
 import { yearOf } from '../days';
 import { groupBy, rowsOfBike } from '../diary';
@@ -76,23 +78,39 @@ export function servicesOf(records: Records, bike: Bike): readonly ServiceEntry[
   return servicesIn(historyOf(records, bike));
 }
 
-/** The entries with a heading before each year, and where those headings stand. */
-export function withYearHeadings(entries: readonly HistoryEntry[]): {
-  rows: HistoryRow[];
-  headingIndices: number[];
-} {
-  const rows: HistoryRow[] = [];
-  const headingIndices: number[] = [];
-  let heading: YearHeading | undefined;
-  for (const entry of entries) {
-    if (!heading || !entry.date.startsWith(heading.year)) {
-      const year = yearOf(entry.date);
-      heading = { kind: 'year', id: `year-${year}`, year, services: [] };
-      headingIndices.push(rows.length);
-      rows.push(heading);
+/** For each type, the services of a history that include it, newest first. */
+export const servicesByType = weakMapMemoize((history: readonly HistoryEntry[]) => {
+  const byType = new Map<ServiceType, ServiceEntry[]>(SERVICE_TYPES.map((type) => [type, []]));
+  for (const entry of servicesIn(history)) {
+    for (const { type } of entry.items) {
+      const services = byType.get(type);
+      if (services?.at(-1) !== entry) services?.push(entry);
     }
-    if (entry.kind === 'service') heading.services.push(entry);
-    rows.push(entry);
   }
-  return { rows, headingIndices };
-}
+  return (type: ServiceType): readonly ServiceEntry[] => byType.get(type) ?? [];
+});
+
+/** The entries with a heading before each year, and where those headings stand. */
+export const withYearHeadings = weakMapMemoize(
+  (
+    entries: readonly HistoryEntry[],
+  ): {
+    rows: HistoryRow[];
+    headingIndices: number[];
+  } => {
+    const rows: HistoryRow[] = [];
+    const headingIndices: number[] = [];
+    let heading: YearHeading | undefined;
+    for (const entry of entries) {
+      if (!heading || !entry.date.startsWith(heading.year)) {
+        const year = yearOf(entry.date);
+        heading = { kind: 'year', id: `year-${year}`, year, services: [] };
+        headingIndices.push(rows.length);
+        rows.push(heading);
+      }
+      if (entry.kind === 'service') heading.services.push(entry);
+      rows.push(entry);
+    }
+    return { rows, headingIndices };
+  },
+);

@@ -1,8 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import { SERVICE_TYPES, type HistoryEntry, type ServiceType } from '@/types/service.types';
 import { fold } from '../text';
-
-export type TypeNames = Record<ServiceType, string>;
+import { servicesByType } from './history';
 
 export interface HistoryFilter {
   query: string;
@@ -24,21 +23,22 @@ export const searchTextsOf = weakMapMemoize((history: readonly HistoryEntry[]): 
 export function filterHistory(
   history: readonly HistoryEntry[],
   { query, type }: HistoryFilter,
-  typeNames: TypeNames,
+  nameOf: (type: ServiceType) => string,
 ): readonly HistoryEntry[] {
   const words = fold(query)
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => ({ word, types: SERVICE_TYPES.filter((each) => fold(typeNames[each]).includes(word)) }));
-  if (words.length === 0 && !type) return history;
+    .map((word) => ({ word, types: SERVICE_TYPES.filter((each) => fold(nameOf(each)).includes(word)) }));
+  const entries = type ? servicesByType(history)(type) : history;
+  if (words.length === 0) return entries;
 
-  const texts = words.length > 0 ? searchTextsOf(history) : [];
-  return history.filter((entry, index) => {
-    if (entry.kind !== 'service') return false;
-    if (type && !entry.items.some((item) => item.type === type)) return false;
-    return words.every(
-      ({ word, types }) =>
-        texts[index]?.includes(word) || entry.items.some((item) => types.includes(item.type)),
-    );
-  });
+  const texts = searchTextsOf(entries);
+  return entries.filter(
+    (entry, index) =>
+      entry.kind === 'service' &&
+      words.every(
+        ({ word, types }) =>
+          texts[index]?.includes(word) || entry.items.some((item) => types.includes(item.type)),
+      ),
+  );
 }

@@ -185,13 +185,13 @@ describe('the history', () => {
   });
 
   test('knows when each job was last done and how long it lasted', () => {
-    expect(lastDoneIn(services(diary)).map(({ type, entry }) => `${type} ${entry.date}`)).toEqual([
+    expect(lastDoneIn(history).map(({ type, entry }) => `${type} ${entry.date}`)).toEqual([
       'other 2026-03-01',
       'chain 2025-09-01',
       'oilFilter 2025-03-01',
     ]);
-    expect([...distancesSincePrevious(services(diary), 'chain')]).toEqual([['service-3', 80_000]]);
-    expect([...distancesSincePrevious(services(diary), 'other')]).toEqual([['service-4', 100_000]]);
+    expect([...distancesSincePrevious(history, 'chain')]).toEqual([['service-3', 80_000]]);
+    expect([...distancesSincePrevious(history, 'other')]).toEqual([['service-4', 100_000]]);
   });
 
   test.each([
@@ -204,7 +204,7 @@ describe('the history', () => {
     ['  ', 'chain', '3 1'],
     ['.*', undefined, ''],
   ])('searching "%s" within %s finds "%s"', (query, type, found) => {
-    expect(ids(filterHistory(history, { query, type }, de.serviceType))).toBe(found);
+    expect(ids(filterHistory(history, { query, type }, (each) => de.serviceType[each]))).toBe(found);
   });
 
   test('sums costs in total, by year and per 1,000, for each currency', () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Strip } from '@/components/main/shared';
 import { currentReadingOf } from '@/domain/odometer/totals';
-import { servicesOf } from '@/domain/service/history';
+import { historyOf } from '@/domain/service/history';
 import { lastDoneIn } from '@/domain/service/lastDone';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useDiary } from '@/hooks/useStore';
@@ -23,7 +23,7 @@ export function LastDoneTiles({ bike, selected, onSelect }: LastDoneTilesProps):
   const diary = useDiary();
   const inView = Math.ceil(useWindowDimensions().width / TILE_WIDTH);
   const isPainted = useAfterPaint();
-  const lastDone = lastDoneIn(servicesOf(diary, bike));
+  const lastDone = lastDoneIn(historyOf(diary, bike));
   const currentTotal = currentReadingOf(diary, bike)?.total ?? 0;
   if (lastDone.length === 0) return null;
 

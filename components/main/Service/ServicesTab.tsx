@@ -7,7 +7,7 @@ import {
   layout,
   type RecordListHandle,
 } from '@/components/main/shared';
-import { historyOf, servicesOf, withYearHeadings } from '@/domain/service/history';
+import { historyOf, withYearHeadings } from '@/domain/service/history';
 import { distancesSincePrevious } from '@/domain/service/lastDone';
 import { filterHistory, type HistoryFilter } from '@/domain/service/search';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -41,10 +41,11 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
     setFilter(NO_FILTER);
   }
 
-  const typeNames = t('serviceType', { returnObjects: true });
   const history = historyOf(diary, bike);
-  const { rows, headingIndices } = withYearHeadings(filterHistory(history, filter, typeNames));
-  const sincePrevious = filter.type && distancesSincePrevious(servicesOf(diary, bike), filter.type);
+  const { rows, headingIndices } = withYearHeadings(
+    filterHistory(history, filter, (type) => t(`serviceType.${type}`)),
+  );
+  const sincePrevious = filter.type && distancesSincePrevious(history, filter.type);
 
   const jumpToYear = async (): Promise<void> => {
     const index = await showDialog({

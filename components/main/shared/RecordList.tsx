@@ -17,6 +17,9 @@ import { layout } from './layout';
 
 const HIGHLIGHT_MS = 4000;
 
+/** The first frame holds one screenful, so it takes no longer for a longer list. */
+const FIRST_ROWS = 5;
+
 /** Points of rows kept ready beyond the screen. Each one is drawn again with every keystroke of a search. */
 const DRAW_AHEAD = 150;
 
@@ -37,7 +40,7 @@ interface RecordListProps<Row> extends Pick<
 
 /** A long list of `SwipeRow`s, with room at its end for the floating button. */
 export function RecordList<Row extends { id: string }>(props: RecordListProps<Row>): ReactElement {
-  const { rows, renderRow, saved, ref, ...options } = props;
+  const { rows, renderRow, saved, stickyHeaderIndices, ref, ...options } = props;
   const list = useRef<FlashListRef<Row>>(null);
   const [faded, setFaded] = useState<SavedRecord>();
   const [isLoaded, setLoaded] = useState(false);
@@ -56,23 +59,24 @@ export function RecordList<Row extends { id: string }>(props: RecordListProps<Ro
   });
 
   useEffect(() => {
-    if (!saved || !isLoaded) return undefined;
+    if (!saved || !isLoaded || !isPainted) return undefined;
     bringIntoView(saved.id);
     const timer = setTimeout(() => setFaded(saved), HIGHLIGHT_MS);
     return () => clearTimeout(timer);
-  }, [saved, isLoaded]);
+  }, [saved, isLoaded, isPainted]);
 
   // The gesture root stands here and not around the app, so that the Garage starts without it.
   return (
     <GestureRoot style={layout.fill}>
       <FlashList
         ref={list}
-        data={rows}
+        data={isPainted ? rows : rows.slice(0, FIRST_ROWS)}
+        stickyHeaderIndices={isPainted ? stickyHeaderIndices : undefined}
         keyExtractor={idOf}
         renderItem={({ item }) => renderRow(item, item.id === highlightedId)}
         onLoad={() => setLoaded(true)}
         maintainVisibleContentPosition={KEEP_OFFSET}
-        drawDistance={isPainted ? DRAW_AHEAD : 0}
+        drawDistance={DRAW_AHEAD}
         overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -88,7 +92,7 @@ const idOf = (row: { id: string }): string => row.id;
 const KEEP_OFFSET = { disabled: true };
 
 // The default of two rows a pass lays the first screen out four times over.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
+const FIRST_DRAW = { initialDrawBatchSize: FIRST_ROWS };
 
 const styles = StyleSheet.create({
   content: { paddingBottom: LIST_END },

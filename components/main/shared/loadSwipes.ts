@@ -6,3 +6,8 @@ export type Swipes = { SwipeActions: typeof SwipeActions };
 export function loadSwipes(): Promise<Swipes> {
   return import('./SwipeActions');
 }
+
+/** Has a browser fetch that code without running it, so that swipes work if the network then goes. */
+export function prefetchSwipes(): void {
+  __prefetchImport('./SwipeActions');
+}
