@@ -1,11 +1,12 @@
-module.exports = (api) => {
-  const isProduction = api.env('production');
-  return {
-    // The web's libraries use default imports, which only Babel's lazy imports defer.
-    presets: [
-      ['babel-preset-expo', { web: { disableImportExportTransform: false, lazyImports: () => true } }],
-    ],
-    // Imports only the Paper components in use.
-    plugins: isProduction ? ['react-native-paper/babel'] : [],
-  };
+const PLUGINS = {
+  // Imports only the Paper components in use.
+  production: ['react-native-paper/babel'],
+  // Jest cannot run `import()` itself.
+  test: ['@babel/plugin-transform-dynamic-import'],
 };
+
+module.exports = (api) => ({
+  // The web's libraries use default imports, which only Babel's lazy imports defer.
+  presets: [['babel-preset-expo', { web: { disableImportExportTransform: false, lazyImports: () => true } }]],
+  plugins: PLUGINS[api.env()] ?? [],
+});

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import * as costs from '@/domain/service/costs';
 import { checkPhone } from '@/store/lifecycle';
@@ -125,6 +125,19 @@ test('an old draft keeps its day, and brings back no value that has moved on', a
   await tap('Edit');
   expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('AB19 CDE');
   expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('5100');
+});
+
+test('a painted row becomes swipeable, and its Delete can be undone', async () => {
+  const { diary } = await renderApp({ diary: diaryOf({ services: [{ date: TODAY, odo: '700' }] }) });
+  fireEvent.press(screen.getByText('Street Triple'));
+  const swipeable = await waitFor(() => screen.UNSAFE_getByProps({ overshootLeft: false }), {
+    timeout: 60_000,
+  });
+  act(() => swipeable.props.onSwipeableOpenStartDrag('left'));
+  await tap('Delete');
+  await waitFor(() => expect(diary().serviceSessions).toEqual([]));
+  await tap('Undo');
+  expect(await screen.findByTestId('service-row')).toHaveTextContent(/700/);
 });
 
 test('a crashed screen offers a way back, with the diary intact', async () => {

@@ -16,12 +16,13 @@ export function useAppLifecycle(): void {
   useEffect(() => {
     if (!isPainted) return undefined;
     void dispatch(comeToFront());
-    dispatch(warmUp());
+    const stopWarmUp = dispatch(warmUp());
     const timer = setInterval(() => dispatch(checkPhone()), DAY_CHECK_MS);
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void dispatch(comeToFront());
     });
     return () => {
+      stopWarmUp();
       clearInterval(timer);
       subscription.remove();
     };

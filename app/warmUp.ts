@@ -23,37 +23,35 @@ import { costOf } from '@/domain/service/costs';
 import { historyOf, withYearHeadings } from '@/domain/service/history';
 import { lastDoneIn } from '@/domain/service/lastDone';
 import { selectDiary, selectFormats, selectToday } from '@/store/selectors';
-import type { AppThunk } from '@/store/state';
+import type { AppThunk, RootState } from '@/store/state';
 import { whenIdle } from '@/utils/idle';
 
-/** Readies the history and the forms while the rider looks at the Garage. Naming an export runs its module. */
-export function warmUp(): AppThunk<void> {
+// Naming an export runs its module.
+const loadHistoryCode = (): unknown => [
+  [BikeScreen, BikeMenuButton, ServicesTab, HistoryHeader, BikeSummary, LastDoneTile, SearchField],
+  [YearRow, ServiceRow, RecordList, SwipeRow, Strip, FloatingAction, IconAction, TextInput, GestureRoot],
+];
+
+const loadFormCode = (): unknown => [FormScreen, TextField];
+
+/** Fills the caches and formatters that the first bike's history reads. */
+function prepareHistory(state: RootState): void {
+  const diary = selectDiary(state);
+  const formats = selectFormats(state);
+  const [bike] = diary.bikes;
+  if (!bike) return;
+  const history = historyOf(diary, bike);
+  withYearHeadings(history);
+  formats.totals(costOf(lastDoneIn(history).map(({ entry }) => entry)));
+  formats.date(selectToday(state));
+}
+
+/** Readies the history and the forms while the rider looks at the Garage. Returns a function that stops it. */
+export function warmUp(): AppThunk<() => void> {
   return (_dispatch, getState) => {
-    const formats = selectFormats(getState());
-    whenIdle(() => [
-      [
-        BikeScreen,
-        BikeMenuButton,
-        ServicesTab,
-        HistoryHeader,
-        BikeSummary,
-        LastDoneTile,
-        SearchField,
-        YearRow,
-        ServiceRow,
-      ],
-      [RecordList, SwipeRow, Strip, FloatingAction, IconAction, TextInput, GestureRoot],
-    ]);
-    whenIdle(() => {
-      const diary = selectDiary(getState());
-      const [bike] = diary.bikes;
-      if (!bike) return;
-      withYearHeadings(historyOf(diary, bike));
-      const lastDone = lastDoneIn(historyOf(diary, bike));
-      formats.totals(costOf(lastDone.map(({ entry }) => entry)));
-      formats.date(selectToday(getState()));
-    });
-    whenIdle(() => [FormScreen, TextField, formats.notation]);
-    whenIdle(prefetchSwipes);
+    const stops = [prefetchSwipes, loadHistoryCode, () => prepareHistory(getState()), loadFormCode].map(
+      whenIdle,
+    );
+    return () => stops.forEach((stop) => stop());
   };
 }

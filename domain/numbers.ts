@@ -6,7 +6,7 @@ import { MAX_LINE_LENGTH, NUMBER_LIMITS, type NumberKind } from './limits';
 type Marks = Pick<Notation, 'decimalMark' | 'groupMark'>;
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
-const LONE_MARK_BEFORE_THREE = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+export const LONE_MARK_BEFORE_THREE = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 // Spaces of every width, and the Swiss apostrophe, only ever group thousands.
 const GROUPING_ONLY = /[\s'’]+/g;

@@ -93,6 +93,7 @@ test('the odometer is updated in two taps, and an extra digit is questioned', as
   await rider.tap('Save');
   await expect(rider.text(/126,000\skm is far above the reading of 8 Jun 2026/)).toBeVisible();
   await rider.tap('Correct it');
+  await expect(rider.field('Odometer')).toBeFocused();
   await rider.fill({ Odometer: '12600' });
   await rider.tap('Save');
   await expect(rider.rows('garage-card')).toContainText(/12,600\skm.*read today/);

@@ -1,3 +1,5 @@
+import { expect } from './fixtures';
+
 /** Walks `sampleGarage` through the app in the language of `words`, and calls `visit` on each screen. */
 export async function tour(rider, words, visit) {
   const { bike, common, service, tab } = words;
@@ -45,6 +47,7 @@ export async function tour(rider, words, visit) {
   await rider.tap(common.save);
   await see('question', rider.button(words.question.saveAnyway));
   await rider.tap(words.question.correct);
+  await expect(rider.field(words.odometer.label)).toBeFocused();
   await rider.fill({ [words.odometer.label]: '' });
   await rider.tap(common.save);
   await see('field-error', rider.text(words.problem.required));

@@ -4,6 +4,7 @@ import { replacementFormOf } from '@/domain/odometer/replacements';
 import type { Saved } from '@/store/save';
 import type { Confirmed, FieldProblems, Question, Rule } from '@/types/rule.types';
 import { describeProblem } from '@/utils/describe';
+import { afterPaint } from '@/utils/idle';
 import { showToast } from '@/utils/toast';
 import { useDraft, type Draft } from './useDraft';
 import { useQuestionedSave } from './useQuestionedSave';
@@ -104,12 +105,12 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
     setFailure(result.kind === 'notSaved' ? result.message : undefined);
 
     if (result.kind === 'invalid') focusSoon(Object.keys(result.problems)[0]);
-    if (result.kind === 'declined') focusSoon(FIELD_TO_CORRECT[result.question.kind]);
+    // The dialog holds the focus until it has closed.
+    if (result.kind === 'declined') afterPaint(() => focusSoon(FIELD_TO_CORRECT[result.question.kind]));
     if (result.kind === 'replaced') {
       const { date, conflict } = result.question;
       const replacement = replacementFormOf({ date, oldOdo: conflict.odo, newOdo: '0' }, notation);
       draft.change({ replaced: true, ...replacement } as object);
-      focusSoon('oldOdo');
     }
     if (result.kind !== 'saved') return;
     Keyboard.dismiss();

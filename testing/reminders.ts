@@ -2,9 +2,8 @@
 import { readingFormOf } from '@/domain/odometer/entry';
 import { reminderFormOf, withSuggestions } from '@/domain/reminder/form';
 import { markReminderDone, saveReminder } from '@/domain/reminder/rules';
-import { serviceFormOf } from '@/domain/service/form';
-import { saveService } from '@/domain/service/rules';
 import { BIKE_ID, TODAY, contextOf } from './diaries';
+import { typeService } from './forms';
 
 const ANY_ANSWER = ['belowEarlier', 'aboveLater', 'bigJump', 'duplicate'];
 
@@ -25,8 +24,7 @@ export const putReminder =
     saveReminder(BIKE_ID, id, { ...reminderForm(diary, [], id), ...typed })(diary, context);
 
 export function putService({ id = undefined, ...typed }) {
-  const blank = serviceFormOf({ date: TODAY, currency: 'EUR' }, [], contextOf().notation);
-  return saveService(BIKE_ID, id, { ...blank, types: ['oil'], ...typed }, ANY_ANSWER);
+  return typeService(typed, { id, confirmed: ANY_ANSWER });
 }
 
 export function markDone(id, typed, confirmed = []) {

@@ -28,6 +28,8 @@ export interface BackupStatus {
   backupStartedAt?: Timestamp;
   /** A hash of the diary as last backed up or restored. A newly connected phone has none. */
   backedUpHash?: string;
+  /** The Drive file of this phone's last backup, by which a new sign-in knows the same account. */
+  lastBackupFileId?: string;
 }
 
 export interface DriveFile {

@@ -38,6 +38,8 @@ export interface OdoQuestion {
   odo: DecimalText;
   unit: OdoUnit;
   conflict: OdoRecord;
+  /** Saving anyway corrects the conflicting reading, where otherwise both would stand. */
+  replacesConflict?: boolean;
 }
 
 export type Question =

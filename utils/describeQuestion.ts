@@ -19,5 +19,9 @@ export function describeQuestion(
     date: formats.date(conflict.date),
     odo: formats.distance(conflict.odo, unit),
   });
-  return { title, message: t(`question.${kind}.message`, { odo: formats.distance(odo, unit), record }) };
+  const message = t(`question.${kind}.message`, { odo: formats.distance(odo, unit), record });
+  return {
+    title,
+    message: question.replacesConflict ? `${message} ${t('question.replacesReading')}` : message,
+  };
 }

@@ -65,7 +65,15 @@ function fillBike(
 
   if (odo === undefined) return accept(withBike(diary, { ...bike, reading: null }), bike.id);
   if (odo === current?.odo && !form.replaced) return accept(withBike(diary, bike), bike.id);
-  return takeReading(diary, bike, { odo, form, confirmed }, context);
+  // Lowering the reading that was entered today is a correction, so the mistake raises no question.
+  const isCorrection =
+    !form.replaced && bike.reading?.date === today && Number(odo) < Number(bike.reading.odo);
+  return takeReading(
+    diary,
+    isCorrection ? { ...bike, reading: null } : bike,
+    { odo, form, confirmed },
+    context,
+  );
 }
 
 /** Adds a bike, or edits the bike `id`. */

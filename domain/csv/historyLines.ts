@@ -5,18 +5,16 @@ import type { Records } from '@/types/diary.types';
 import { SERVICE_TYPES, type ServiceItem } from '@/types/service.types';
 import { rowsOfBike } from '../diary';
 import { totalAt } from '../odometer/totals';
+import { textOfType } from '../service/form';
 import { itemsOf, sortNewestFirst } from '../service/history';
 
 /** One job a type, as the form shows them: a restored service may hold a type twice, or none. */
 function jobsOf(items: readonly ServiceItem[]): Job[] {
-  const jobs: Job[] = [];
-  for (const type of SERVICE_TYPES) {
-    const ofType = items.filter((item) => item.type === type);
-    if (ofType.length === 0) continue;
-    const textOf = (field: 'label' | 'detail'): string | undefined =>
-      ofType.flatMap((item) => item[field] || []).join(', ') || undefined;
-    jobs.push({ type, label: type === 'other' ? textOf('label') : undefined, detail: textOf('detail') });
-  }
+  const jobs = SERVICE_TYPES.filter((type) => items.some((item) => item.type === type)).map((type) => ({
+    type,
+    label: (type === 'other' && textOfType(items, type, 'label')) || undefined,
+    detail: textOfType(items, type, 'detail') || undefined,
+  }));
   return jobs.length > 0 ? jobs : [{ type: 'other' }];
 }
 

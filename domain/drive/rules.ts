@@ -21,7 +21,13 @@ export function markConnected(): Rule {
 }
 
 export function markDisconnected(): Rule {
-  return changeSettings({ ...NO_FAILURE, driveConnected: false, autoBackup: false, lastBackupAt: undefined });
+  return changeSettings({
+    ...NO_FAILURE,
+    driveConnected: false,
+    autoBackup: false,
+    lastBackupAt: undefined,
+    lastBackupFileId: undefined,
+  });
 }
 
 export function switchAutoBackup(autoBackup: boolean): Rule {
@@ -37,8 +43,8 @@ export function markStarted(): Rule {
   return stamped((now) => ({ backupStartedAt: now }));
 }
 
-export function markBackedUp(backedUpHash: string): Rule {
-  return stamped((now) => ({ ...NO_FAILURE, lastBackupAt: now, backedUpHash }));
+export function markBackedUp(backedUpHash: string, lastBackupFileId: string): Rule {
+  return stamped((now) => ({ ...NO_FAILURE, lastBackupAt: now, backedUpHash, lastBackupFileId }));
 }
 
 export function markFailed(fault: DriveFault): Rule {

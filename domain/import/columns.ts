@@ -5,7 +5,7 @@ import { DIALECTS, headersOf } from '../csv/dialects';
 import { MAX_LINE_LENGTH } from '../limits';
 import { fold } from '../text';
 import { isDate } from './dateCells';
-import { HEADER_WORDS, NOT_A_RECORD, type KnownColumn } from './headerWords';
+import { DISTANCE, HEADER_WORDS, NOT_A_RECORD, type KnownColumn } from './headerWords';
 
 const SAMPLE_ROWS = 20;
 const KNOWN = Object.entries(HEADER_WORDS).map(([column, { names, part }]) => ({
@@ -37,6 +37,9 @@ export function columnsNamedBy(headers: readonly string[]): Columns {
   };
 
   for (const [index, header] of free) if (NOT_A_RECORD.test(wordsOf(header))) free.delete(index);
+  const distances = [...free].filter(([, header]) => DISTANCE.test(wordsOf(header))).map(([index]) => index);
+  for (const index of distances) free.delete(index);
+
   const names = headers.map(nameOf);
   for (const { column, names: known } of KNOWN) {
     for (const name of known)
@@ -48,6 +51,7 @@ export function columnsNamedBy(headers: readonly string[]): Columns {
   for (const { column, part } of KNOWN) {
     give(column, [...free].find(([, header]) => part?.test(wordsOf(header)))?.[0]);
   }
+  give('odo', distances[0]);
   return columns;
 }
 

@@ -19,7 +19,7 @@ export const HEADER_WORDS: Record<KnownColumn, HeaderWords> = {
     names:
       'odometer|odo|mileage|tachostand|kilometerstand|km stand|laufleistung|tacho|cuentakilometros|odometro|' +
       'kilometraje|kilometrage|compteur|km|kms|kilometres|kilometers|kilometer|kilometros|miles|mi|meilen|' +
-      'millas|reading|stand|lectura|releve|distance',
+      'millas|reading|stand|lectura|releve',
     part: /odomet|mile?age|tacho|kilomet|compteur|meilen|\b(odo|kms?|miles|millas)\b/,
   },
   unit: { names: 'unit|units|distance unit|odometer unit|odo unit|einheit|unidad|unite' },
@@ -55,6 +55,9 @@ export const HEADER_WORDS: Record<KnownColumn, HeaderWords> = {
     part: /notiz|merkung|[ck]omm?ent|observa|remar[kq]|\bnot[ae]s?\b/,
   },
 };
+
+/** As often the way since the last row as a reading, so it is the odometer only when no other column is. */
+export const DISTANCE = /^(distance|distancia|strecke|distanz)\b(?! unit)/;
 
 /** "Next service (km)" and "Cost per mile" are not what happened on the day. */
 export const NOT_A_RECORD =

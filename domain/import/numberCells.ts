@@ -1,7 +1,7 @@
 import type { DecimalText, Notation } from '@/types/common.types';
 import type { Parsed } from '@/types/rule.types';
 import { MAX_LINE_LENGTH, type NumberKind } from '../limits';
-import { readNumber } from '../numbers';
+import { LONE_MARK_BEFORE_THREE, readNumber } from '../numbers';
 
 /** A cell's number, apart from the unit or currency sign around it. */
 export interface Figure {
@@ -22,7 +22,6 @@ export interface MarkEvidence {
 }
 
 const BARE = /^[\d.,]*$/;
-const LONE_MARK = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 export function figureOf(cell: string): Figure {
   if (BARE.test(cell) || cell.length > MAX_LINE_LENGTH) return { digits: cell, sign: '' };
@@ -39,7 +38,7 @@ export function figureOf(cell: string): Figure {
 }
 
 export function noteMarks(evidence: MarkEvidence, digits: string): void {
-  if (LONE_MARK.test(digits)) {
+  if (LONE_MARK_BEFORE_THREE.test(digits)) {
     evidence.lone ??= digits;
     return;
   }

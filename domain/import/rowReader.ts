@@ -65,7 +65,7 @@ class RowReader {
     }
     const { cost, currency } = this.money();
     if (kind === 'fuel') {
-      const litres = this.litres();
+      const litres = this.number('litres', this.take('litres'), 'litres');
       const fullTank = this.flag('fullTank');
       const missedPrevious = this.flag('missedPrevious') || undefined;
       return { kind, date, odo, cost, currency, litres, fullTank, missedPrevious, notes: this.notes([]) };
@@ -140,12 +140,6 @@ class RowReader {
     if ((listed || sheet.dialect) && this.take('unit') && !listed) this.fail('word', 'unit');
     if ((signed ?? listed ?? style.unit ?? unit) !== unit) this.fail('otherUnit', column);
     return value;
-  }
-
-  private litres(): DecimalText {
-    const litres = this.number('litres', this.take('litres'), 'litres');
-    if (Number(litres) === 0) this.check('litres', problem('zero'));
-    return litres;
   }
 
   private flag(column: CsvColumn): boolean {

@@ -4,6 +4,7 @@ import type { ImportPreview, ReadRow } from '@/types/import.types';
 import type { Confirmed, Rule, RuleContext } from '@/types/rule.types';
 import type { ServiceItem, ServiceSession } from '@/types/service.types';
 import { withBike } from '../diary';
+import { withReplacement } from '../odometer/replacements';
 import { accept, ask, onActiveBike } from '../outcomes';
 import { freshRows } from './duplicates';
 
@@ -18,9 +19,7 @@ export function withReplacementsOf(
     return [{ id: newId(), date, oldOdo, newOdo, sameDayOdo, createdAt: now }];
   });
   if (added.length === 0) return bike;
-  const replacements = [...(bike.replacements ?? []), ...added];
-  replacements.sort((one, other) => one.date.localeCompare(other.date));
-  return { ...bike, replacements, updatedAt: now };
+  return added.reduce(withReplacement, { ...bike, updatedAt: now });
 }
 
 /** Keeps the array's identity when nothing is added, so that storage skips the document. */

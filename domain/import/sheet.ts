@@ -7,7 +7,7 @@ import { isDate } from './dateCells';
 export const MAX_FILE_BYTES = 10 * 2 ** 20;
 
 /** The table starts within this many rows with text. */
-export const HEAD_ROWS = 30;
+const HEAD_ROWS = 30;
 
 /** More than any history has, and few enough to choose from. */
 const MAX_COLUMNS = 100;

@@ -83,13 +83,11 @@ export function takeReading(
   context: RuleContext,
 ): Outcome {
   const reading = { date: context.today, odo: entry.odo };
-  // Lowering the same day's reading is a correction, so the mistake raises no question.
-  const isCorrection =
-    !entry.form.replaced &&
-    bike.reading?.date === reading.date &&
-    Number(entry.odo) < Number(bike.reading.odo);
-  const compared = isCorrection ? { ...bike, reading: null } : bike;
-  const result = admitReading(diary, compared, { ...entry, reading }, context);
+  const result = admitReading(diary, bike, { ...entry, reading }, context);
+  if (result.kind === 'question' && result.question.kind === 'belowEarlier') {
+    const replacesConflict = result.question.conflict.source === 'reading';
+    return { ...result, question: { ...result.question, replacesConflict } };
+  }
   if (result.kind !== 'admitted') return result;
   return accept(withBike(diary, { ...result.bike, reading, updatedAt: context.now }), bike.id);
 }

@@ -29,7 +29,9 @@ describe('the current odometer', () => {
     expect(current(after(sameDay, typeBike({ odo: '12500' }, { id: BIKE_ID }))).odo).toBe('12500');
 
     const older = diaryOf({ bike: { reading: { date: '2026-05-01', odo: '125000' } } });
-    expect(asked(older, update('12500')).kind).toBe('belowEarlier');
+    for (const diary of [sameDay, older]) {
+      expect(asked(diary, update('12500'))).toMatchObject({ kind: 'belowEarlier', replacesConflict: true });
+    }
     expect(current(after(older, update('12500', ['belowEarlier']))).odo).toBe('12500');
   });
 

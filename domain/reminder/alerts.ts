@@ -11,7 +11,7 @@ import { DUE_SOON_DAYS, mayNotify } from './standing';
 export const ALERT_PREFIX = 'reminder/';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MAX_ALERTS = 60;
+const MAX_ALERTS = 60;
 
 export interface Alert {
   id: string;

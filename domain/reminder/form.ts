@@ -9,7 +9,7 @@ import { optional, problem } from '../fields';
 import { INSPECTION_RULES, inspectionDueDate } from '../inspection/schedule';
 import { numberForInput, readNumber, readWholeNumber } from '../numbers';
 import { currentReadingOf } from '../odometer/totals';
-import { servicesOf } from '../service/history';
+import { historyOf } from '../service/history';
 import { lastDoneIn } from '../service/lastDone';
 import { MAX_REPEAT_MONTHS, nextDuePoint } from './repeat';
 import { dueOdoToShow } from './standing';
@@ -47,7 +47,7 @@ export function lastServiceOf(
   bike: Bike,
   linkedType: ReminderForm['linkedType'],
 ): ServiceSession | undefined {
-  return lastDoneIn(servicesOf(records, bike)).find(({ type }) => type === linkedType)?.entry.session;
+  return lastDoneIn(historyOf(records, bike)).find(({ type }) => type === linkedType)?.entry.session;
 }
 
 function suggestionsFor(

@@ -7,13 +7,14 @@ import type { ServiceSession, ServiceType } from '@/types/service.types';
 import { plusMonths } from '../days';
 import { dropRows, findById, putRow, rowsOfBike } from '../diary';
 import { totalAt } from '../odometer/totals';
-import { itemsOf, servicesOf } from '../service/history';
+import { historyOf, itemsOf } from '../service/history';
 import { lastDoneIn } from '../service/lastDone';
 import { closeReminder, nextDuePoint } from './repeat';
 
 export interface SavedService {
   session: ServiceSession;
-  isNew: boolean;
+  /** All of a new service's types, or those that an edit added. */
+  addedTypes: readonly ServiceType[];
   keptReminderIds: readonly string[];
 }
 
@@ -27,9 +28,7 @@ type Reminders = readonly Reminder[];
 /** Whether `job` is past history for `reminder`, and not the job that it waits for. */
 function isBackFill(records: Records, bike: Bike, reminder: Reminder, job: Job, today: Day): boolean {
   const { date, odo } = job;
-  const newest = lastDoneIn(servicesOf(records, bike)).find(
-    ({ type }) => type === reminder.linkedType,
-  )?.entry;
+  const newest = lastDoneIn(historyOf(records, bike)).find(({ type }) => type === reminder.linkedType)?.entry;
   if (newest && newest.date > date) return true;
   if (newest?.date === date && odo !== undefined && newest.total > totalAt(bike, { date, odo })) return true;
   if (date < (findById(records.reminders, reminder.previousId)?.doneOn ?? date)) return true;
@@ -89,14 +88,14 @@ const closedByService = ({ reminders }: Records, { id }: ServiceSession): Remind
 
 /** Brings the reminders in line with a service that `diary` already holds. */
 export function resetLinkedReminders(diary: Diary, saved: SavedService, context: RuleContext): Diary {
-  const { session, isNew, keptReminderIds } = saved;
+  const { session, addedTypes, keptReminderIds } = saved;
   const bike = findById(diary.bikes, session.bikeId);
   if (!bike || rowsOfBike(diary.reminders, bike.id).length === 0) return diary;
   const { id: closedBy, date, odo } = session;
   const job = { date, odo, types: itemsOf(diary, session.id).map(({ type }) => type) };
   let { reminders } = diary;
 
-  for (const reminder of isNew ? remindersResetBy(diary, bike, job, context.today) : []) {
+  for (const reminder of remindersResetBy(diary, bike, { ...job, types: addedTypes }, context.today)) {
     if (!keptReminderIds.includes(reminder.id))
       ({ reminders } = closeReminder(reminders, reminder, bike, { date, odo, closedBy }, context));
   }
@@ -112,6 +111,6 @@ export function resetLinkedReminders(diary: Diary, saved: SavedService, context:
 }
 
 /** Reopens the reminders that a service had closed, once it has left its bike. */
-export function releaseLinkedReminders(diary: Diary, gone: ServiceSession, _context: RuleContext): Diary {
+export function releaseLinkedReminders(diary: Diary, gone: ServiceSession): Diary {
   return withReminders(diary, closedByService(diary, gone).reduce(reopen, diary.reminders));
 }

@@ -20,20 +20,30 @@ export function mapDetailFields<Value>(valueOf: (type: ServiceType) => Value): R
   return Object.fromEntries(fields) as Record<DetailField, Value>;
 }
 
+export function typesAddedTo(items: readonly ServiceItem[], types: readonly ServiceType[]): ServiceType[] {
+  return types.filter((type) => !items.some((item) => item.type === type));
+}
+
+/** A restored service may hold a type twice; joining the texts keeps both. */
+export function textOfType(
+  items: readonly ServiceItem[],
+  type: ServiceType,
+  field: 'label' | 'detail',
+): string {
+  return items.flatMap((item) => (item.type === type && item[field]) || []).join(', ');
+}
+
 /** The form for a stored service, or for a new one of which only a part is known. */
 export function serviceFormOf(
   session: Pick<ServiceSession, 'date' | 'currency'> & Partial<ServiceSession>,
   items: readonly ServiceItem[],
   notation: Notation,
 ): ServiceForm {
-  // A restored service may hold a type twice; joining the texts keeps both through an edit.
-  const textOf = (type: ServiceType, field: 'label' | 'detail'): string =>
-    items.flatMap((item) => (item.type === type && item[field]) || []).join(', ');
   return {
     ...readingFormOf(session, notation),
-    ...mapDetailFields((type) => textOf(type, 'detail')),
+    ...mapDetailFields((type) => textOfType(items, type, 'detail')),
     types: SERVICE_TYPES.filter((type) => items.some((item) => item.type === type)),
-    otherLabel: textOf('other', 'label'),
+    otherLabel: textOfType(items, 'other', 'label'),
     cost: numberForInput(session.cost, notation),
     currency: session.currency,
     workshop: session.workshop ?? '',

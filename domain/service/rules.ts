@@ -16,7 +16,7 @@ import { odoQuestions } from '../odometer/questions';
 import { odoRecordsOf } from '../odometer/totals';
 import { accept, ask, onActiveBike, refuse } from '../outcomes';
 import { releaseLinkedReminders, resetLinkedReminders } from '../reminder/linked';
-import { detailFieldOf, mapDetailFields } from './form';
+import { detailFieldOf, mapDetailFields, typesAddedTo } from './form';
 import { itemsOf } from './history';
 
 function findSession(diary: Diary, bikeId: string, id?: string): ServiceSession | undefined {
@@ -104,13 +104,17 @@ export function saveService(
       serviceSessions: putRow(diary.serviceSessions, session),
       serviceItems: putItems(diary.serviceItems, session.id, items),
     };
-    const saved = { session, isNew: !existing, keptReminderIds: form.keptReminderIds };
+    const saved = {
+      session,
+      addedTypes: typesAddedTo(oldItems, types),
+      keptReminderIds: form.keptReminderIds,
+    };
     return accept(resetLinkedReminders(next, saved, context), session.id);
   });
 }
 
 export function deleteService(bikeId: string, id: string): Rule {
-  return onActiveBike(bikeId, (_bike, diary, context) => {
+  return onActiveBike(bikeId, (_bike, diary) => {
     const session = findSession(diary, bikeId, id);
     if (!session) return refuse('missing');
     const next: Diary = {
@@ -118,7 +122,7 @@ export function deleteService(bikeId: string, id: string): Rule {
       serviceSessions: dropRows(diary.serviceSessions, (row) => row === session),
       serviceItems: dropRows(diary.serviceItems, ({ sessionId }) => sessionId === id),
     };
-    return accept(releaseLinkedReminders(next, session, context));
+    return accept(releaseLinkedReminders(next, session));
   });
 }
 
@@ -136,7 +140,7 @@ export function moveService(bikeId: string, id: string, targetId: string, confir
 
       const moved = { ...session, bikeId: targetId, updatedAt: context.now };
       const next: Diary = { ...diary, serviceSessions: putRow(diary.serviceSessions, moved) };
-      return accept(releaseLinkedReminders(next, session, context), id);
+      return accept(releaseLinkedReminders(next, session), id);
     })(diary, context),
   );
 }

@@ -228,3 +228,14 @@ describe('the history', () => {
     expect(suggest(pastDetails(diary.serviceItems, 'oil'), '')).toEqual([]);
   });
 });
+
+test('a type added by an edit resets its reminder, and an edit of the notes does not', () => {
+  const diary = diaryOf({
+    services: [{ date: TODAY, odo: '100', types: ['brakes'] }],
+    reminders: ['oil', 'brakes'].map((linkedType) => ({ linkedType, dueDate: '2026-06-01' })),
+  });
+  const doneAfter = (typed) =>
+    after(diary, typeService(typed, { id: 'service-1' })).reminders.map(({ done }) => done);
+  expect(doneAfter({ notes: 'Edited' })).toEqual([undefined, undefined]);
+  expect(doneAfter({ types: ['oil', 'brakes'] })).toEqual([true, undefined]);
+});

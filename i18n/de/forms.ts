@@ -32,6 +32,7 @@ export const forms: typeof english = {
   },
   question: {
     correct: 'Korrigieren',
+    replacesReading: 'Wenn du trotzdem speicherst, ersetzt der neue Stand diese Ablesung.',
     saveAnyway: 'Trotzdem speichern',
     replaced: 'Tacho wurde getauscht',
     record: {

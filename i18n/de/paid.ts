@@ -62,6 +62,7 @@ export const paid: typeof english = {
     empty: 'Es gibt noch nichts zu sichern.',
     daily: 'Täglich automatisch sichern',
     dailyHint: 'Einmal am Tag, wenn sich das Tagebuch geändert hat.',
+    dailyPaused: 'Die tägliche Sicherung wartet, bis du einmal von Hand sicherst oder wiederherstellst.',
     dailyWaits: 'Beginnt, sobald du einmal wiederhergestellt oder selbst gesichert hast.',
     stage: {
       preparing: 'Sicherung wird vorbereitet …',

@@ -30,6 +30,7 @@ export const forms = {
   },
   question: {
     correct: 'Correct it',
+    replacesReading: 'If you save anyway, it takes that reading’s place.',
     saveAnyway: 'Save anyway',
     replaced: 'Odometer was replaced',
     record: {

@@ -56,6 +56,7 @@ export const paid = {
     empty: 'There is nothing to back up yet.',
     daily: 'Automatic daily backup',
     dailyHint: 'Once a day, if the diary has changed.',
+    dailyPaused: 'The daily backup waits until you back up or restore once by hand.',
     dailyWaits: 'Starts once you have restored or backed up by hand.',
     stage: {
       preparing: 'Preparing the backup…',

@@ -33,6 +33,7 @@ export const forms: typeof english = {
   },
   question: {
     correct: 'Corregir',
+    replacesReading: 'Si guardas igualmente, sustituye a esa lectura.',
     saveAnyway: 'Guardar igualmente',
     replaced: 'Cuentakilómetros sustituido',
     record: {

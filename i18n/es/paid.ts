@@ -59,6 +59,7 @@ export const paid: typeof english = {
     empty: 'Todavía no hay nada que copiar.',
     daily: 'Copia diaria automática',
     dailyHint: 'Una vez al día, si el diario ha cambiado.',
+    dailyPaused: 'La copia diaria espera a que hagas o restaures una copia a mano.',
     dailyWaits: 'Empieza cuando restaures o hagas una copia a mano.',
     stage: {
       preparing: 'Preparando la copia…',

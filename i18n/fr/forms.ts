@@ -32,6 +32,7 @@ export const forms: typeof english = {
   },
   question: {
     correct: 'Corriger',
+    replacesReading: 'Si vous enregistrez quand même, il remplace ce relevé.',
     saveAnyway: 'Enregistrer quand même',
     replaced: 'Le compteur a été remplacé',
     record: {

@@ -62,6 +62,7 @@ export const paid: typeof english = {
     empty: 'Il n’y a encore rien à sauvegarder.',
     daily: 'Sauvegarde quotidienne automatique',
     dailyHint: 'Une fois par jour, si le carnet a changé.',
+    dailyPaused: 'La sauvegarde quotidienne attend une première sauvegarde ou restauration manuelle.',
     dailyWaits: 'Démarre après une restauration ou une sauvegarde manuelle.',
     stage: {
       preparing: 'Préparation de la sauvegarde…',

@@ -106,6 +106,15 @@ describe('by date', () => {
     expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
   });
 
+  it('sets its alarms again at each launch, since a force-stop clears them but not their list', async () => {
+    await launch(FAR);
+    expo.scheduleNotificationAsync.mockClear();
+    expo.getPermissionsAsync.mockClear();
+    await launch(FAR);
+    expect(expo.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+    expect(phone.pending.size).toBe(2);
+  });
+
   it('changes nothing the second time, and leaves other notifications alone', async () => {
     const other = {
       identifier: 'backup',

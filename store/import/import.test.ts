@@ -383,3 +383,17 @@ describe('adding to a history', () => {
     ]);
   });
 });
+
+test.each([
+  ['Date,Distance,Odometer reading,Work\n2025-01-02,400,12000,Oil'],
+  ['Date,Distance (km),Odometer reading,Work\n2025-01-02,400,12000,Oil'],
+  ['Date,Distance,Work\n2025-01-02,12000,Oil'],
+])('a distance column is the odometer only when there is no other: %j', async (text) => {
+  expect((await open(text)).records).toMatchObject([{ odo: '12000' }]);
+});
+
+test('a fill-up of 0 litres comes back from the app’s own export', async () => {
+  const source = diaryOf({ fills: [{ date: '2025-01-02', odo: '10', litres: '0' }] });
+  const { records } = await open(writeHistoryCsv(source, source.bikes[0], {}, 'en'));
+  expect(records).toMatchObject([{ litres: '0' }]);
+});

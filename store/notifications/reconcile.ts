@@ -38,7 +38,9 @@ function applyPlan(): AppThunk<Promise<boolean>> {
     for (const message of pending) if (isSame(message, wanted.get(message.id))) kept.add(message.id);
 
     const stale = pending.filter(({ id }) => !kept.has(id));
-    const missing = permission === 'granted' ? [...wanted.values()].filter(({ id }) => !kept.has(id)) : [];
+    // A force-stop on Android clears the alarms but not their list, so each run of the app sets them all once.
+    const isMissing = ({ id }: TimedMessage): boolean => !state.notifications.hasReconciled || !kept.has(id);
+    const missing = permission === 'granted' ? [...wanted.values()].filter(isMissing) : [];
     const results = [
       ...(await Promise.allSettled(stale.map(({ id }) => notifier.cancel(id)))),
       ...(await Promise.allSettled(missing.map((message) => notifier.schedule(message)))),

@@ -7,6 +7,7 @@ export interface NotificationState {
   permission?: NotificationPermission;
   /** The phone refused part of the last reconciling. */
   hasFailed: boolean;
+  hasReconciled?: boolean;
 }
 
 const initialState: NotificationState = { hasFailed: false };
@@ -20,6 +21,7 @@ export const notificationSlice = createSlice({
     },
     reconcileEnded(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       state.hasFailed = payload.hasFailed;
+      state.hasReconciled = true;
     },
   },
 });

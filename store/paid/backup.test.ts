@@ -74,6 +74,23 @@ describe('the daily backup', () => {
     expect(app.drive.files.size).toBe(2);
   });
 
+  test('goes on after a new sign-in to the same Drive, and waits on another', async () => {
+    const app = await phone();
+    await app.dispatch(setAutoBackup(true));
+    await app.dispatch(backUpNow());
+    const signInAndEdit = async () => {
+      await app.dispatch(connectDrive());
+      await app.edit();
+      await app.open({ daysLater: 1 });
+    };
+    await signInAndEdit();
+    expect(app.drive.files.size).toBe(2);
+
+    app.drive.files.clear();
+    await signInAndEdit();
+    expect(app.drive.files.size).toBe(0);
+  });
+
   test('runs once a day, at an open or in a slot, and skips an unchanged or empty diary', async () => {
     const app = await phone();
     await app.dispatch(setAutoBackup(true));

@@ -83,7 +83,7 @@ function backUp(trigger: Trigger): AppThunk<Promise<BackupResult | undefined>> {
           }
           const hash = await dispatch(hashOf(diary));
           const file = await dispatch(uploadConfirmed(diary));
-          await dispatch(save(markBackedUp(hash)));
+          await dispatch(save(markBackedUp(hash, file.id)));
           await dispatch(prune(file));
           return { kind: 'done' };
         } catch (error) {

@@ -1,6 +1,7 @@
 import { faultOf } from '@/domain/drive/faults';
 import { backupsIn } from '@/domain/drive/files';
 import { markConnected, markDisconnected, switchAutoBackup } from '@/domain/drive/rules';
+import { changeSettings } from '@/domain/settings';
 import type { DriveFault } from '@/types/drive.types';
 import { save, type SaveResult } from '../save';
 import { selectSettings } from '../selectors';
@@ -33,7 +34,8 @@ export function listBackups(): AppThunk {
 /** Resolves to nothing when the rider backs out. */
 export function connectDrive(): AppThunk<Promise<DriveResult | undefined>> {
   return async (dispatch, getState, { driveAccount, notifier }) => {
-    if (!selectSettings(getState()).isPro) return { kind: 'refused', reason: 'paidOnly' };
+    const { isPro, backedUpHash, lastBackupFileId } = selectSettings(getState());
+    if (!isPro) return { kind: 'refused', reason: 'paidOnly' };
     const result = await dispatch(
       alone({ stage: 'connecting' }, async () => {
         await dispatch(requireConnection());
@@ -44,6 +46,10 @@ export function connectDrive(): AppThunk<Promise<DriveResult | undefined>> {
       // A failed backup is reported by a notification.
       void notifier.requestPermission().catch(() => undefined);
       await dispatch(listBackups());
+      // The same account as before, so the daily backup goes on.
+      if (getState().paid.listing.files?.some(({ id }) => id === lastBackupFileId)) {
+        await dispatch(save(changeSettings({ backedUpHash })));
+      }
     }
     return result;
   };

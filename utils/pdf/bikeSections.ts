@@ -1,7 +1,7 @@
 import { toTenths } from '@/domain/distance';
 import { currentReadingOf } from '@/domain/odometer/totals';
-import type { OdoReplacement } from '@/types/odometer.types';
 import { describeBike, dotted } from '../describe';
+import { describeClocks } from '../describeOdometer';
 import { aside, facts, section } from './blocks';
 import { markup, type Content } from './markup';
 import type { Report } from './report';
@@ -11,11 +11,6 @@ function describePeriod({ range, t, formats }: Report): string {
   if (from && to) return t('exporting.pdf.between', { from, to });
   if (from) return t('exporting.pdf.since', { from });
   return to ? t('exporting.pdf.until', { to }) : t('exporting.pdf.whole');
-}
-
-export function describeClocks({ bike, t, formats }: Report, { oldOdo, newOdo }: OdoReplacement): string {
-  const [from, to] = [oldOdo, newOdo].map((odo) => formats.distance(odo, bike.odoUnit));
-  return t('odometer.fromTo', { from, to });
 }
 
 /** The bike as it is today. A replaced odometer shows whatever the range, since a buyer must know of it. */
@@ -46,7 +41,7 @@ export function bikeHeader(report: Report): Content {
     { label: t('exporting.pdf.period'), value: describePeriod(report) },
     ...(bike.replacements ?? []).map((replacement) => ({
       label: t('odometer.replaced'),
-      value: dotted(formats.date(replacement.date), describeClocks(report, replacement)),
+      value: dotted(formats.date(replacement.date), describeClocks(replacement, bike.odoUnit, t, formats)),
       isWide: true,
     })),
   ]);

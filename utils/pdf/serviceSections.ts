@@ -2,7 +2,7 @@ import { summariseCosts } from '@/domain/service/costs';
 import { lastDoneIn } from '@/domain/service/lastDone';
 import type { HistoryEntry, ServiceEntry, ServiceItem } from '@/types/service.types';
 import { dotted, inChipOrder } from '../describe';
-import { describeClocks } from './bikeSections';
+import { describeClocks } from '../describeOdometer';
 import { aside, section, table } from './blocks';
 import { costColumn, readingColumns } from './columns';
 import { markup, type Content } from './markup';
@@ -46,7 +46,7 @@ export function historySection(report: Report): Content {
   const workOf = (entry: HistoryEntry): Content =>
     entry.kind === 'service'
       ? serviceOf(entry)
-      : markup`<p class="kind">${t('odometer.replaced')}</p><p>${describeClocks(report, entry.replacement)}</p>`;
+      : markup`<p class="kind">${t('odometer.replaced')}</p><p>${describeClocks(entry.replacement, report.bike.odoUnit, t, report.formats)}</p>`;
   const sessionOf = (entry: HistoryEntry) => (entry.kind === 'service' ? entry.session : undefined);
 
   const content = table<HistoryEntry>(history, [

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/store/selectors';
-import { FailureBanner } from './FailureBanner';
+import { TroubleBanner } from './TroubleBanner';
 
-/** Heads the Garage, so it loads and draws nothing more until a backup has failed. */
+/** Heads the Garage, so it loads and draws nothing more until a backup has failed or waits for the rider. */
 export function BackupBanner(): ReactElement | null {
-  const fault = useAppSelector(
-    (state) => selectSettings(state).isPro && selectSettings(state).lastBackupError,
-  );
-  return fault ? <FailureBanner fault={fault} /> : null;
+  const { isPro, autoBackup, backedUpHash, lastBackupError } = useAppSelector(selectSettings);
+  const waitsForRider = autoBackup && backedUpHash === undefined;
+  return isPro && (lastBackupError || waitsForRider) ? <TroubleBanner fault={lastBackupError} /> : null;
 }

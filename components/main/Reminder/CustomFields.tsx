@@ -8,6 +8,7 @@ import type { Bike } from '@/types/bike.types';
 import type { ReminderForm } from '@/types/reminder.types';
 import { SERVICE_TYPES } from '@/types/service.types';
 import { dotted } from '@/utils/describe';
+import { describeLastReading } from '@/utils/describeOdometer';
 import { useWording } from './useWording';
 
 const LINKS = ['none', ...SERVICE_TYPES] as const;
@@ -60,10 +61,7 @@ export function CustomFields({ bike, form, steer }: ReminderFieldsProps): ReactE
       <NumberField
         label={t('reminder.dueOdo')}
         suffix={unit}
-        hint={
-          current &&
-          t('odometer.last', { odo: formats.distance(current.odo, unit), date: formats.date(current.date) })
-        }
+        hint={describeLastReading(current, unit, t, formats)}
         {...field('dueOdo')}
         // Naming the date again clears the message there that asks for one of the two.
         onChange={(dueOdo) => form.change({ dueOdo, dueDate: values.dueDate })}

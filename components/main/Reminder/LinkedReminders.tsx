@@ -5,6 +5,8 @@ import { readDate } from '@/domain/dates';
 import { readNumber } from '@/domain/numbers';
 import { remindersResetBy } from '@/domain/reminder/linked';
 import { nextDuePoint } from '@/domain/reminder/repeat';
+import { typesAddedTo } from '@/domain/service/form';
+import { itemsOf } from '@/domain/service/history';
 import type { Form } from '@/hooks/useForm';
 import { useDiary } from '@/hooks/useStore';
 import type { Bike } from '@/types/bike.types';
@@ -14,21 +16,22 @@ import { describeDuePoint, describeRepeat } from '@/utils/describeReminder';
 import { GAP } from '@/utils/metrics';
 import { useWording } from './useWording';
 
-/** The reminders that a new service will reset, each of which the rider can untick. */
-export function LinkedReminders({
-  bike,
-  form,
-}: {
+interface LinkedRemindersProps {
   bike: Bike;
   form: Form<ServiceForm>;
-}): ReactElement | null {
+  /** The service that is being edited. Only the types added to it reset anything. */
+  sessionId?: string;
+}
+
+/** The reminders that saving the service will reset, each of which the rider can untick. */
+export function LinkedReminders({ bike, form, sessionId }: LinkedRemindersProps): ReactElement | null {
   const diary = useDiary();
   const wording = useWording(bike);
   const { t, formats, today } = wording;
   const { values } = form;
   const kept = values.keptReminderIds;
   const job = {
-    types: values.types,
+    types: typesAddedTo(sessionId ? itemsOf(diary, sessionId) : [], values.types),
     date: readDate(values.date, formats.notation, today).value ?? today,
     odo: readNumber(values.odo, 'odometer', formats.notation).value,
   };

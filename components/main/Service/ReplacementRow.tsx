@@ -6,6 +6,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import type { ReplacementEntry } from '@/types/service.types';
 import { dotted } from '@/utils/describe';
+import { describeClocks } from '@/utils/describeOdometer';
 import type { ServiceActions } from './useServiceActions';
 
 interface ReplacementRowProps {
@@ -18,13 +19,10 @@ interface ReplacementRowProps {
 export function ReplacementRow({ bike, entry, isHighlighted, actions }: ReplacementRowProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { id, date, oldOdo, newOdo } = entry.replacement;
+  const { id, date } = entry.replacement;
   const isReadOnly = bike.archivedAt !== undefined;
   const edit = (): void => actions.editReplacement(id);
-  const readings = t('odometer.fromTo', {
-    from: formats.distance(oldOdo, bike.odoUnit),
-    to: formats.distance(newOdo, bike.odoUnit),
-  });
+  const readings = describeClocks(entry.replacement, bike.odoUnit, t, formats);
 
   return (
     <SwipeRow id={id} isReadOnly={isReadOnly} onEdit={edit} onDelete={() => actions.removeReplacement(id)}>

@@ -84,7 +84,7 @@ export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>): ReactE
       <DateField label={t('form.date')} {...field('date', 'odo')} />
       <OdometerField form={form} bike={bike} unit={bike.odoUnit} {...field('odo', 'cost')} />
       <CostField currency={field('currency')} {...field('cost')} />
-      {!sessionId && <LinkedReminders bike={bike} form={form} />}
+      <LinkedReminders bike={bike} form={form} sessionId={sessionId} />
       <DetailFields form={form} />
       <SuggestingField
         label={t('service.workshop')}

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { DialogContext, type DialogRequest, type ShowDialog } from '@/hooks/useDialog';
 import { ChoiceDialog } from './ChoiceDialog';
@@ -23,7 +23,8 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
   }, []) as ShowDialog;
 
   const answer = (value?: unknown): void => {
-    setPending(undefined);
+    // Deferred, so that a dialog which follows at once reuses the modal: iOS cannot present one while another closes.
+    startTransition(() => setPending((current) => (current === pending ? undefined : current)));
     pending?.resolve(value);
   };
 

@@ -4,6 +4,7 @@ import type { FieldBinding } from '@/hooks/useForm';
 import { useDiary, useFormats } from '@/hooks/useStore';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike, OdoUnit } from '@/types/bike.types';
+import { describeLastReading } from '@/utils/describeOdometer';
 import { Card } from './Card';
 import { layout } from './layout';
 import { NumberField } from './NumberField';
@@ -28,8 +29,7 @@ export function OdometerField({ form, unit, bike, ...field }: OdometerFieldProps
   const formats = useFormats();
   const diary = useDiary();
   const last = bike && currentReadingOf(diary, bike);
-  const hint =
-    last && t('odometer.last', { odo: formats.distance(last.odo, unit), date: formats.date(last.date) });
+  const hint = describeLastReading(last, unit, t, formats);
   return (
     <>
       <NumberField label={t('odometer.label')} suffix={unit} hint={hint} {...field} />

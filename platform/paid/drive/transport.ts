@@ -70,8 +70,10 @@ export function createTransport({ timeoutMs, retryDelayMs }: DriveSettings, toke
         credentials: 'omit',
         signal,
       });
-      // The body is read here, so that the time-out covers it too.
-      return { status: response.status, headers: response.headers, text: await response.text() };
+      // On Android, reading a body whose connection broke never settles, aborted or not.
+      const aborted = new Promise<never>((_resolve, reject) => signal.addEventListener('abort', reject));
+      const text = await Promise.race([response.text(), aborted]);
+      return { status: response.status, headers: response.headers, text };
     } catch {
       throw new DriveError(signal.aborted ? 'timeout' : 'connection');
     }

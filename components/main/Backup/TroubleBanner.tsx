@@ -7,15 +7,16 @@ import { describeFailure } from '@/store/paid/describeFailure';
 import type { DriveFault } from '@/types/drive.types';
 import { GAP, GUTTER } from '@/utils/metrics';
 
-export function FailureBanner({ fault }: { fault: DriveFault }): ReactElement {
+/** Without a `fault`, says that the daily backup has not begun. */
+export function TroubleBanner({ fault }: { fault?: DriveFault }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <View style={styles.banner}>
       <Notice
-        tone={fault === 'offline' ? 'warning' : 'danger'}
+        tone={!fault || fault === 'offline' ? 'warning' : 'danger'}
         icon="cloud-off-outline"
-        text={describeFailure(fault, t)}
+        text={fault ? describeFailure(fault, t) : t('backup.dailyPaused')}
         action={{ label: t('backup.open'), onPress: () => navigation.navigate('Backup') }}
       />
     </View>
