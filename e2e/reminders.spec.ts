@@ -105,3 +105,30 @@ test('resumes after unarchiving, edits and deletes, and keeps inspections for th
   await rider.tap('Inspection', 'radio');
   await expect(rider.button('Restore purchase')).toBeVisible();
 });
+
+test('an inspection asks for the country on the spot, and a linked reminder leads to its service', async ({
+  rider,
+}) => {
+  await rider.start(
+    diaryOf({
+      bike: { firstRegistration: '2024-05-02' },
+      reminders: [{ linkedType: 'oil', dueDate: '2026-06-20' }],
+      settings: { isPro: true },
+    }),
+  );
+  await rider.openBike();
+  await rider.tap(/^Reminders/, 'tab');
+  await rider.tap('Add reminder');
+  await rider.tap('Inspection', 'radio');
+  await rider.tap('United Kingdom');
+  await expect(rider.field('Due date')).toHaveValue('02/05/2027');
+  await rider.tap('Back');
+
+  await rider.tap(/^Mark done/);
+  await rider.tap('Log service');
+  await expect(rider.control('checkbox', 'Oil')).toBeChecked();
+  await rider.fill({ Odometer: '100' });
+  await rider.tap('Save');
+  await expect(rider.rows('service-row')).toContainText('Oil');
+  expect((await rider.stored()).reminders).toMatchObject([{ done: true }]);
+});

@@ -85,6 +85,10 @@ test('old receipts go in one after another, in any order, with no question', asy
   }
   await expect(rider.text('Saved: Chain · 5 Apr 2019')).toBeVisible();
   await expect(rider.text('Fri, 5 April 2019')).toBeVisible();
+  await rider.tap('Undo');
+  await expect(rider.field('Odometer')).toHaveValue('10000');
+  await rider.tap('Save and add another');
+  await expect(rider.field('Odometer')).toHaveValue('');
 
   await page.reload();
   await rider.openBike();

@@ -1,9 +1,8 @@
-import type { CommitOptions } from '@/types/storage.types';
 import { showToast } from '@/utils/toast';
-import { useQuestionedSave, type RuleFor } from './useQuestionedSave';
+import { useQuestionedSave, type QuestionedOptions, type RuleFor } from './useQuestionedSave';
 import { useUndo } from './useUndo';
 
-export interface ChangeOptions extends CommitOptions {
+export interface ChangeOptions extends QuestionedOptions {
   /** Shown, with Undo, once the change is stored. */
   done?: string;
 }

@@ -20,6 +20,8 @@ export type QuestionedResult =
 export interface QuestionedOptions extends CommitOptions {
   /** The form can record a replaced odometer, so a low reading offers that answer. */
   offersReplacement?: boolean;
+  /** For a change with no form to correct: the words for going ahead, beside a plain Cancel. */
+  confirmLabel?: string;
 }
 
 /** Saves a rule, putting each of its questions to the rider. A locked feature leads to Upgrade. */
@@ -41,9 +43,9 @@ export function useQuestionedSave(): (
       const isLow = question.kind === 'belowEarlier' && options?.offersReplacement === true;
       const answer = await showDialog({
         ...describeQuestion(question, t, formats),
-        dismissLabel: t('question.correct'),
+        dismissLabel: options?.confirmLabel ? undefined : t('question.correct'),
         choices: [
-          { value: 'confirm', label: t('question.saveAnyway') },
+          { value: 'confirm', label: options?.confirmLabel ?? t('question.saveAnyway') },
           isLow && { value: 'replaced', label: t('question.replaced') },
         ],
       });

@@ -4,7 +4,7 @@ import { useAppDispatch } from './useStore';
 import { useTranslation } from './useTranslation';
 
 /** Takes a save back, and says whether that worked. */
-export function useUndo(): (saved: Saved) => Promise<void> {
+export function useUndo(): (saved: Saved) => Promise<boolean> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return async (saved) => {
@@ -14,5 +14,6 @@ export function useUndo(): (saved: Saved) => Promise<void> {
         ? { text: t(`notSaved.${result.reason}`), isError: true }
         : { text: t('common.undone') },
     );
+    return result.kind === 'saved';
   };
 }

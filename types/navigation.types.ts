@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ServiceType } from './service.types';
 
 export interface OfBike {
   bikeId: string;
@@ -22,7 +23,7 @@ export type StackRoutes = {
   BikeNotes: OfBike;
   Odometer: OfBike;
   Replacement: OfBike & { replacementId?: string };
-  ServiceForm: OfBike & { sessionId?: string; repeatId?: string };
+  ServiceForm: OfBike & { sessionId?: string; repeatId?: string; type?: ServiceType };
   ServiceRecord: OfBike & { sessionId: string };
   Costs: OfBike;
   FuelForm: OfBike & { entryId?: string };

@@ -7,8 +7,6 @@ export const GAP = 12;
 /** The smallest side of anything that can be tapped. */
 export const TOUCH = 48;
 
-export const HEADER_HEIGHT = 56;
-
 /** Room at the end of a list for the floating button. */
 export const LIST_END = 96;
 

@@ -26,6 +26,15 @@ test('each new bike gets a colour of its own', () => {
   expect(new Set(diary.bikes.map(({ colour }) => colour)).size).toBe(3);
 });
 
+test('a new bike starts in the unit that most of the garage uses', () => {
+  const unitAfter = (...units) =>
+    after(
+      diaryOf({ bikes: units.map((odoUnit) => ({ odoUnit })), settings: { isPro: true } }),
+      typeBike({ name: 'New' }),
+    ).bikes.at(-1).odoUnit;
+  expect([unitAfter(), unitAfter('mi'), unitAfter('km', 'mi')]).toEqual(['km', 'mi', 'km']);
+});
+
 test('the free tier holds one active bike', () => {
   const one = diaryOf();
   expect(refusal(one, typeBike({ name: 'Second' }))).toBe('bikeLimit');

@@ -1,4 +1,4 @@
-import type { Bike, BikeForm } from '@/types/bike.types';
+import type { Bike, BikeForm, OdoUnit } from '@/types/bike.types';
 import type { Notation } from '@/types/common.types';
 import type { Diary } from '@/types/diary.types';
 import type { Confirmed, Outcome, Rule, RuleContext } from '@/types/rule.types';
@@ -8,15 +8,18 @@ import { optional, readFields, readLine, readNotes } from '../fields';
 import { FIRST_YEAR, LAST_YEAR } from '../limits';
 import { readNumber, readWholeNumber } from '../numbers';
 import { readingFormOf, takeReading } from '../odometer/entry';
-import { currentReadingOf } from '../odometer/totals';
+import { currentReadingOf, totalAt } from '../odometer/totals';
 import { accept, ask, onActiveBike, refuse } from '../outcomes';
 import { hasRoomForBike } from '../tier';
 import { colourOf, leastUsedColour } from './colour';
 import { countRecordsOf } from './garage';
 
-/** The form for `bike`, or for a new one, which starts with the unit and country of the last one added. */
+function usualUnit(bikes: readonly Bike[]): OdoUnit {
+  return bikes.filter(({ odoUnit }) => odoUnit === 'mi').length > bikes.length / 2 ? 'mi' : 'km';
+}
+
+/** The form for `bike`, or for a new one, which starts with the garage's usual unit and its last country. */
 export function bikeFormOf(diary: Diary, bike: Bike | undefined, notation: Notation): BikeForm {
-  const pattern = bike ?? diary.bikes.at(-1);
   return {
     ...readingFormOf({ odo: bike && currentReadingOf(diary, bike)?.odo }, notation),
     name: bike?.name ?? '',
@@ -24,8 +27,8 @@ export function bikeFormOf(diary: Diary, bike: Bike | undefined, notation: Notat
     model: bike?.model ?? '',
     year: String(bike?.year ?? ''),
     firstRegistration: dateForInput(bike?.firstRegistration, notation),
-    inspectionCountry: pattern?.inspectionCountry ?? 'NONE',
-    odoUnit: pattern?.odoUnit ?? 'km',
+    inspectionCountry: (bike ?? diary.bikes.at(-1))?.inspectionCountry ?? 'NONE',
+    odoUnit: bike?.odoUnit ?? usualUnit(diary.bikes),
     colour: bike ? colourOf(bike) : leastUsedColour(diary.bikes),
     plate: bike?.plate ?? '',
     vin: bike?.vin ?? '',
@@ -66,14 +69,13 @@ function fillBike(
   if (odo === undefined) return accept(withBike(diary, { ...bike, reading: null }), bike.id);
   if (odo === current?.odo && !form.replaced) return accept(withBike(diary, bike), bike.id);
   // Lowering the reading that was entered today is a correction, so the mistake raises no question.
+  const without = { ...bike, reading: null };
   const isCorrection =
-    !form.replaced && bike.reading?.date === today && Number(odo) < Number(bike.reading.odo);
-  return takeReading(
-    diary,
-    isCorrection ? { ...bike, reading: null } : bike,
-    { odo, form, confirmed },
-    context,
-  );
+    !form.replaced &&
+    bike.reading?.date === today &&
+    Number(odo) < Number(bike.reading.odo) &&
+    totalAt(bike, { date: today, odo }) >= (currentReadingOf(diary, without)?.total ?? 0);
+  return takeReading(diary, isCorrection ? without : bike, { odo, form, confirmed }, context);
 }
 
 /** Adds a bike, or edits the bike `id`. */

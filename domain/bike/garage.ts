@@ -1,3 +1,4 @@
+import type { InspectionCountry } from '@/types/bike.types';
 import type { Records } from '@/types/diary.types';
 import type { Rule } from '@/types/rule.types';
 import { dropRows, findById, rowsOfBike, withBike } from '../diary';
@@ -44,6 +45,12 @@ export function unarchiveBike(bikeId: string): Rule {
     if (!hasRoomForBike(diary)) return refuse('bikeLimit');
     return accept(withBike(diary, { ...bike, archivedAt: undefined, updatedAt: now }));
   };
+}
+
+export function setInspectionCountry(bikeId: string, inspectionCountry: InspectionCountry): Rule {
+  return onActiveBike(bikeId, (bike, diary, { now }) =>
+    accept(withBike(diary, { ...bike, inspectionCountry, updatedAt: now })),
+  );
 }
 
 /** Swaps a bike with the active bike before (-1) or after (1) it. */

@@ -119,6 +119,18 @@ describe('a replaced odometer', () => {
     expect(current(replaced)).toMatchObject({ odo: '4800', total: 98_000 });
   });
 
+  test('starts from today’s own reading, not from an older service', () => {
+    const diary = diaryOf({
+      bike: { reading: { date: TODAY, odo: '48200' } },
+      services: [{ date: '2026-05-01', odo: '47500' }],
+    });
+    for (const rule of [update('120'), typeBike({ odo: '120' }, { id: BIKE_ID })]) {
+      expect(asked(diary, rule).conflict.odo).toBe('48200');
+    }
+    const replaced = typeBike({ odo: '120', ...replacedToday, oldOdo: '48200' }, { id: BIKE_ID });
+    expect(current(after(diary, replaced)).total).toBe(483_200);
+  });
+
   test('shows the new clock before anything is logged on it', () => {
     const diary = after(old, saveReplacement(BIKE_ID, undefined, replacedToday, []));
     expect(current(diary)).toMatchObject({ odo: '0', total: 480_000 });

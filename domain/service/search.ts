@@ -8,6 +8,9 @@ export interface HistoryFilter {
   type?: ServiceType;
 }
 
+/** Folded and without hyphens, so that `10w40` finds `10W-40`. */
+const searchable = (text: string): string => fold(text).replaceAll('-', '');
+
 /** Each entry's own words, folded. Kept per history, so that only the first keystroke pays for it. */
 export const searchTextsOf = weakMapMemoize((history: readonly HistoryEntry[]): readonly string[] =>
   history.map((entry) => {
@@ -15,7 +18,7 @@ export const searchTextsOf = weakMapMemoize((history: readonly HistoryEntry[]): 
     let text = `${entry.session.notes ?? ''}\n${entry.session.workshop ?? ''}`;
     for (const { label, detail } of entry.items)
       if (label || detail) text += `\n${label ?? ''}\n${detail ?? ''}`;
-    return fold(text);
+    return searchable(text);
   }),
 );
 
@@ -25,10 +28,15 @@ export function filterHistory(
   { query, type }: HistoryFilter,
   nameOf: (type: ServiceType) => string,
 ): readonly HistoryEntry[] {
-  const words = fold(query)
+  const words = searchable(query)
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => ({ word, types: SERVICE_TYPES.filter((each) => fold(nameOf(each)).includes(word)) }));
+    .map((word) => {
+      // German is also typed with `oe` for `ö`. At a word's end, as in `blue`, the `e` is meant.
+      const plain = word.replace(/([aou])e(?=.)/g, '$1');
+      const isIn = (text = ''): boolean => text.includes(word) || (plain !== word && text.includes(plain));
+      return { isIn, types: SERVICE_TYPES.filter((each) => isIn(searchable(nameOf(each)))) };
+    });
   const entries = type ? servicesByType(history)(type) : history;
   if (words.length === 0) return entries;
 
@@ -37,8 +45,7 @@ export function filterHistory(
     (entry, index) =>
       entry.kind === 'service' &&
       words.every(
-        ({ word, types }) =>
-          texts[index]?.includes(word) || entry.items.some((item) => types.includes(item.type)),
+        ({ isIn, types }) => isIn(texts[index]) || entry.items.some((item) => types.includes(item.type)),
       ),
   );
 }

@@ -159,7 +159,7 @@ describe('the history', () => {
         date: '2025-09-01',
         odo: '9000',
         items: [
-          { type: 'chain', detail: 'DID 525' },
+          { type: 'chain', detail: 'DID 525-VX' },
           { type: 'other', label: 'Sitz' },
         ],
       },
@@ -197,6 +197,8 @@ describe('the history', () => {
   test.each([
     ['olfilter', undefined, '2'],
     ['STRASSER sohne', undefined, '2'],
+    ['oelfilter soehne', undefined, '2'],
+    ['525vx', undefined, '3'],
     ['cafe', undefined, '4'],
     ['did kette', undefined, '3'],
     ['gabel', undefined, '4 1'],
@@ -223,8 +225,8 @@ describe('the history', () => {
 
   test('suggests earlier texts, by type, and not the one already typed', () => {
     expect(suggest(pastWorkshops(diary.serviceSessions), 'strass')).toEqual(['Straßer & Söhne']);
-    expect(suggest(pastDetails(diary.serviceItems, 'chain'), '')).toEqual(['DID 525']);
-    expect(suggest(pastDetails(diary.serviceItems, 'chain'), 'DID 525')).toEqual([]);
+    expect(suggest(pastDetails(diary.serviceItems, 'chain'), '')).toEqual(['DID 525-VX']);
+    expect(suggest(pastDetails(diary.serviceItems, 'chain'), 'DID 525-VX')).toEqual([]);
     expect(suggest(pastDetails(diary.serviceItems, 'oil'), '')).toEqual([]);
   });
 });

@@ -25,7 +25,7 @@ export const forms: typeof english = {
     notWholeNumber: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
     tooLong: 'Höchstens {{max, number}} Zeichen.',
     notADate: 'Gib ein Datum wie {{example}} ein.',
-    noSuchDay: 'Diesen Tag gibt es nicht. Heute schreibt sich {{example}}.',
+    noSuchDay: 'Diesen Tag gibt es nicht. Beispiel für heute: {{example}}.',
     dateOutOfRange: 'Das Jahr muss zwischen {{min}} und {{max}} liegen.',
     noServiceType: 'Wähle mindestens eine Arbeit.',
     replacedLater: 'Das liegt nach dem Stand oben; er kann dann nicht vom neuen Tacho sein.',

@@ -50,7 +50,7 @@ export const garage: typeof english = {
     vin: 'Fahrgestellnummer',
     pinnedNotes: 'Werkstattnotizen',
     pinnedHint: 'Ölsorte, Reifendruck, Drehmomente: was du jedes Mal nachschlägst.',
-    notes: 'Daten',
+    notes: 'Steckbrief',
     noNotes: 'Noch keine Werkstattnotizen',
     saved: 'Motorrad gespeichert',
     export: 'Exportieren',

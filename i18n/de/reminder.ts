@@ -27,6 +27,7 @@ export const reminder: typeof english = {
     deleteNamed: '{{title}} löschen',
     deleted: 'Erinnerung gelöscht',
     markDone: 'Abhaken',
+    notInHistory: 'Das ergänzt die Historie nicht. Eine eingetragene Wartung erledigt beides.',
     markedDone: 'Als erledigt markiert',
     state: {
       upcoming: 'Geplant',

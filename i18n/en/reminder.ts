@@ -24,6 +24,7 @@ export const reminder = {
     deleteNamed: 'Delete {{title}}',
     deleted: 'Reminder deleted',
     markDone: 'Mark done',
+    notInHistory: 'This adds nothing to the history. Logging the service does both.',
     markedDone: 'Marked as done',
     state: {
       upcoming: 'Upcoming',

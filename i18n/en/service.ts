@@ -38,6 +38,7 @@ export const service = {
     deleted: 'Service deleted',
     again: 'Log again',
     move: 'Move to another bike',
+    moveAnyway: 'Move anyway',
     moved: 'Moved to {{name}}',
   },
   history: {

@@ -27,6 +27,7 @@ export const reminder: typeof english = {
     deleteNamed: 'Eliminar {{title}}',
     deleted: 'Aviso eliminado',
     markDone: 'Marcar como hecho',
+    notInHistory: 'Esto no añade nada al historial. Anotar el trabajo hace las dos cosas.',
     markedDone: 'Marcado como hecho',
     state: {
       upcoming: 'Pendiente',

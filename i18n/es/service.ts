@@ -40,6 +40,7 @@ export const service: typeof english = {
     deleted: 'Mantenimiento eliminado',
     again: 'Anotar de nuevo',
     move: 'Mover a otra moto',
+    moveAnyway: 'Mover igualmente',
     moved: 'Movido a {{name}}',
   },
   history: {

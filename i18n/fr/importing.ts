@@ -54,7 +54,7 @@ export const importing: typeof english = {
     row: {
       cell: '{{column}} « {{cell}} ». {{reason}}',
       empty: '« {{column}} » est vide.',
-      noColumn: 'Il manque une colonne nécessaire à ce type de saisie.',
+      noColumn: 'Il manque une colonne nécessaire à ce type d’entrée.',
       brokenQuotes:
         'Un guillemet est mal placé : le texte jusqu’à la ligne {{until}} ne peut pas être découpé en cellules.',
       extraCells:
@@ -81,14 +81,14 @@ export const importing: typeof english = {
       columns: 'Choisissez les colonnes de la date et du compteur.',
       answer: 'Répondez d’abord à la question ci-dessus.',
     },
-    toAdd_one: '{{count, number}} saisie à ajouter',
-    toAdd_other: '{{count, number}} saisies à ajouter',
+    toAdd_one: '{{count, number}} entrée à ajouter',
+    toAdd_other: '{{count, number}} entrées à ajouter',
     nothingNew: 'Rien à ajouter',
     leftOut_one: '{{count, number}} ligne écartée',
     leftOut_other: '{{count, number}} lignes écartées',
     add: 'Ajouter à l’historique',
     adding: 'Ajout en cours…',
-    added_one: '{{count, number}} saisie ajoutée',
-    added_other: '{{count, number}} saisies ajoutées',
+    added_one: '{{count, number}} entrée ajoutée',
+    added_other: '{{count, number}} entrées ajoutées',
   },
 };

@@ -27,6 +27,7 @@ export const reminder: typeof english = {
     deleteNamed: 'Supprimer {{title}}',
     deleted: 'Rappel supprimé',
     markDone: 'Marquer comme fait',
+    notInHistory: 'Cela n’ajoute rien à l’historique. Noter l’entretien fait les deux.',
     markedDone: 'Marqué comme fait',
     state: {
       upcoming: 'À venir',

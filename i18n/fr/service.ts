@@ -40,6 +40,7 @@ export const service: typeof english = {
     deleted: 'Entretien supprimé',
     again: 'Noter à nouveau',
     move: 'Déplacer vers une autre moto',
+    moveAnyway: 'Déplacer quand même',
     moved: 'Déplacé vers {{name}}',
   },
   history: {

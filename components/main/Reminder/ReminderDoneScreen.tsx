@@ -15,7 +15,7 @@ import { dotted } from '@/utils/describe';
 import { describeDuePoint } from '@/utils/describeReminder';
 import { useWording } from './useWording';
 
-export function ReminderDoneScreen({ route }: ScreenProps<'ReminderDone'>): ReactElement {
+export function ReminderDoneScreen({ route, navigation }: ScreenProps<'ReminderDone'>): ReactElement {
   const showSaved = useShowSaved();
   const diary = useDiary();
   const { bikeId, reminderId } = route.params;
@@ -37,6 +37,16 @@ export function ReminderDoneScreen({ route }: ScreenProps<'ReminderDone'>): Reac
 
   return (
     <FormScreen title={t('reminder.markDone')} subtitle={dotted(reminder?.title, bike.name)} form={form}>
+      {reminder?.linkedType && (
+        <Notice
+          icon="wrench"
+          text={t('reminder.notInHistory')}
+          action={{
+            label: t('service.log'),
+            onPress: () => navigation.replace('ServiceForm', { bikeId, type: reminder.linkedType }),
+          }}
+        />
+      )}
       <DateField label={t('form.date')} {...form.field('date', 'odo')} />
       <OdometerField form={form} bike={bike} unit={unit} {...form.field('odo')} />
       {due ? <Notice icon="repeat" text={t('reminder.next', { due })} /> : null}

@@ -54,7 +54,9 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): Reac
           bike={bike}
           value={form.values.kind}
           error={form.errorOf('kind')}
-          onChange={(kind) => steer({ kind })}
+          onChange={(kind, saved) =>
+            form.change(withSuggestions(form.values, { kind }, { ...setting, bike: saved }))
+          }
         />
       )}
       <Fields bike={bike} form={form} steer={steer} />

@@ -25,7 +25,10 @@ export function RecordActions({ bikeId, sessionId }: { bikeId: string; sessionId
     });
     if (!target) return;
     const done = t('service.moved', { name: target.name });
-    await change((confirmed) => moveService(bikeId, sessionId, target.id, confirmed), { done });
+    await change((confirmed) => moveService(bikeId, sessionId, target.id, confirmed), {
+      done,
+      confirmLabel: t('service.moveAnyway'),
+    });
   };
 
   return (

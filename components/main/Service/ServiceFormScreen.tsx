@@ -14,6 +14,7 @@ import { useUndo } from '@/hooks/useUndo';
 import type { Saved } from '@/store/save';
 import { selectCurrency } from '@/store/selectors';
 import type { ScreenProps } from '@/types/navigation.types';
+import type { ServiceForm } from '@/types/service.types';
 import { describeWork, dotted } from '@/utils/describe';
 import { DetailFields } from './DetailFields';
 import { SuggestingField } from './SuggestingField';
@@ -27,17 +28,18 @@ export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>): ReactE
   const currency = useAppSelector(selectCurrency);
   const showSaved = useShowSaved();
   const undo = useUndo();
-  const { bikeId, sessionId, repeatId } = route.params;
+  const { bikeId, sessionId, repeatId, type } = route.params;
   const bike = useBike(bikeId);
-  const [lastSaved, setLastSaved] = useState<Saved>();
+  const [lastSaved, setLastSaved] = useState<Saved & { typed: ServiceForm }>();
 
   const form = useForm({
-    draftKey: `${bikeId}/service/${sessionId ?? `new${repeatId ?? ''}`}`,
+    draftKey: `${bikeId}/service/${sessionId ?? `new${repeatId ?? type ?? ''}`}`,
     initial: () => {
       const source = findById(diary.serviceSessions, sessionId ?? repeatId);
       // "Log again" repeats the work and the workshop; the reading and the cost are new each time.
       const session = sessionId && source ? source : { date: today, currency, workshop: source?.workshop };
-      return serviceFormOf(session, source ? itemsOf(diary, source.id) : [], formats.notation);
+      const blank = serviceFormOf(session, source ? itemsOf(diary, source.id) : [], formats.notation);
+      return type ? { ...blank, types: [type] } : blank;
     },
     rule: (values, confirmed) => saveService(bikeId, sessionId, values, confirmed),
     savedText: t('service.saved'),
@@ -49,8 +51,12 @@ export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>): ReactE
     form.submit((saved) => {
       const blank = serviceFormOf({ date: today, currency: values.currency }, [], formats.notation);
       form.restart({ ...blank, date: values.date });
-      setLastSaved(saved);
+      setLastSaved({ ...saved, typed: values });
     });
+  // The receipt comes back into the form, since the usual reason for Undo is a typo in it.
+  const takeBack = async (saved: NonNullable<typeof lastSaved>): Promise<void> => {
+    if (await undo(saved)) form.change(saved.typed);
+  };
   const justSaved = findById(servicesOf(diary, bike), lastSaved?.id);
 
   return (
@@ -66,7 +72,7 @@ export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>): ReactE
           text={t('service.savedAs', {
             what: dotted(describeWork(justSaved.items, t), formats.date(justSaved.date)),
           })}
-          action={{ label: t('common.undo'), onPress: () => undo(lastSaved) }}
+          action={{ label: t('common.undo'), onPress: () => takeBack(lastSaved) }}
         />
       )}
       <TypeChips

@@ -33,7 +33,7 @@ export function FormScreen<Values>({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  // An earlier Undo would lie over the first fields.
+  // An earlier Undo would lie over the fields.
   useEffect(hideToast, []);
 
   // The provider needs Reanimated. It stands here, one form at a time, so that the Garage starts without it.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { GUTTER, HEADER_HEIGHT } from '@/utils/metrics';
+import { GUTTER } from '@/utils/metrics';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
@@ -24,11 +24,11 @@ export function ScreenHeader({ title, subtitle, isHome, action }: ScreenHeaderPr
     <View style={[styles.header, isHome && [layout.spread, styles.home], { marginTop: top }]}>
       {!isHome && <IconAction icon="arrow-left" label={t('common.back')} onPress={() => navigation.pop()} />}
       <View style={isHome ? layout.shrink : layout.fill}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="detail" tone="muted" maxFontSizeMultiplier={1.3}>
+          <AppText variant="detail" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </AppText>
         )}
@@ -39,6 +39,6 @@ export function ScreenHeader({ title, subtitle, isHome, action }: ScreenHeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: HEADER_HEIGHT, padding: 4, gap: 4 },
-  home: { paddingHorizontal: GUTTER, paddingVertical: 8, minHeight: HEADER_HEIGHT + 8 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: 4, gap: 4 },
+  home: { paddingHorizontal: GUTTER, paddingVertical: 8, minHeight: 64 },
 });

@@ -24,7 +24,7 @@ export function ToastBar({ text, isError, onUndo }: ToastContent): ReactElement 
     <View role={isError ? 'alert' : 'status'} style={[styles.bar, isError && styles.error]}>
       <View style={[layout.row, styles.message]}>
         <Icon name={isError ? 'alert-circle' : 'check'} tone="onFill" />
-        <AppText tone="onFill" style={layout.fill}>
+        <AppText tone="onFill" numberOfLines={isError ? undefined : 3} style={layout.fill}>
           {text}
         </AppText>
       </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { HEADER_HEIGHT } from '@/utils/metrics';
 import type { ToastContent } from '@/utils/toast';
 import { ToastBar } from './ToastBar';
 
@@ -9,8 +8,19 @@ const config: ToastConfig = {
   diary: ({ isVisible, props }) => isVisible && <ToastBar {...(props as ToastContent)} />,
 };
 
-/** Toasts sit beneath the header, where Undo cannot be hit in place of Back or "Add bike". */
+/** Clears the tab bar and the floating button. */
+const ABOVE_CONTROLS = 148;
+
+/** Toasts sit within the thumb's reach, and leave the odometer and the figures at the top in view. */
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="diary" topOffset={top + HEADER_HEIGHT + 4} swipeable={false} />;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      type="diary"
+      position="bottom"
+      bottomOffset={bottom + ABOVE_CONTROLS}
+      swipeable={false}
+    />
+  );
 }
