@@ -26,7 +26,7 @@ export function nextDuePoint(repeat: Repeat, bike: Bike, { date, odo }: Completi
   return { dueDate, dueOdo: fromTenths(tenths), dueOdoClock: { date, odo } };
 }
 
-export function hasTrigger({ dueDate, dueOdo }: DuePoint): boolean {
+function hasTrigger({ dueDate, dueOdo }: DuePoint): boolean {
   return dueDate !== undefined || dueOdo !== undefined;
 }
 

@@ -39,8 +39,8 @@ export function FuelTab({ bikeId, saved }: BikeTabProps): ReactElement {
             actions={actions}
           />
         )}
-        ListHeaderComponent={<FuelSummary year={year} scale={scale} odoUnit={bike.odoUnit} />}
-        ListEmptyComponent={
+        header={<FuelSummary year={year} scale={scale} odoUnit={bike.odoUnit} />}
+        empty={
           <EmptyNote
             icon="gas-station"
             title={t('fuel.empty')}

@@ -25,8 +25,8 @@ export function RemindersTab({ bikeId, saved }: BikeTabProps): ReactElement {
         renderRow={(standing, isHighlighted) => (
           <ReminderRow bike={bike} standing={standing} isHighlighted={isHighlighted} actions={actions} />
         )}
-        ListHeaderComponent={<ReminderNotices bike={bike} />}
-        ListEmptyComponent={
+        header={<ReminderNotices bike={bike} />}
+        empty={
           <EmptyNote
             icon="bell-outline"
             title={t('reminder.empty')}

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, IconAction, layout } from '@/components/main/shared';
 import { themed, usePalette } from '@/hooks/usePalette';
 import { useTranslation } from '@/hooks/useTranslation';
+import { pauseIdleWork } from '@/utils/idle';
 import { FACES, GUTTER, TOUCH } from '@/utils/metrics';
 
 interface SearchFieldProps {
@@ -25,6 +26,7 @@ export function SearchField({ value, onChange, onFocus }: SearchFieldProps): Rea
         selectionColor={palette.accent}
         value={value}
         onChangeText={onChange}
+        onKeyPress={pauseIdleWork}
         onFocus={onFocus}
         autoCorrect={false}
         autoCapitalize="none"

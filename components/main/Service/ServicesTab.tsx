@@ -98,16 +98,15 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
         rows={rows}
         saved={saved}
         renderRow={renderRow}
-        getItemType={kindOf}
-        stickyHeaderIndices={headingIndices}
-        ListHeaderComponent={
+        stickyRows={headingIndices}
+        header={
           <HistoryHeader
             bike={bike}
             filter={filter}
             onFilter={(change) => setFilter((last) => ({ ...last, ...change }))}
           />
         }
-        ListEmptyComponent={empty}
+        empty={empty}
       />
       {!bike.archivedAt && (
         <FloatingAction
@@ -118,5 +117,3 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
     </View>
   );
 }
-
-const kindOf = (row: HistoryRow): string => row.kind;
