@@ -93,3 +93,11 @@ test('a file cut at any point is refused', () => {
 test('any other JSON is not a backup, and never throws', () => {
   fc.assert(fc.property(fc.json(), (text) => readBackup(text).fault?.code === 'notABackup'));
 });
+
+test('a time in another zone or spelling is stored as the same instant in UTC', () => {
+  const archivedAt = (text) => readBackup(backupTextOf(diaryOf({ bike: { archivedAt: text } })));
+  for (const text of ['2026-03-01T12:30:00+05:30', '2026-03-01 08:00:00+0100', '2026-03-01T07:00:00Z']) {
+    expect(archivedAt(text).backup.records.bikes[0].archivedAt).toBe('2026-03-01T07:00:00.000Z');
+  }
+  expect(archivedAt('2026-02-31T07:00:00Z').fault).toEqual({ code: 'badValue', place: 'bikes.0.archivedAt' });
+});

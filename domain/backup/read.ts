@@ -24,7 +24,8 @@ export function readBackup(text: string): ReadBackup {
   }
   if (!v.is(versionSchema, file)) return { fault: { code: 'notABackup' } };
   if (file.schemaVersion > FORMAT_VERSION) return { fault: { code: 'newerVersion' } };
-  if (!v.is(stampSchema, file)) return { fault: { code: 'badValue', place: 'exportedAt' } };
+  const stamp = v.safeParse(stampSchema, file);
+  if (!stamp.success) return { fault: { code: 'badValue', place: 'exportedAt' } };
 
   const migrated = migrate(file as unknown as Documents, file.schemaVersion);
   const parsed = v.safeParse(documentsSchema, migrated, { abortEarly: true });
@@ -34,9 +35,7 @@ export function readBackup(text: string): ReadBackup {
   const { settings, bikes, ...rows } = parsed.output;
   const records: Records = { ...rows, bikes: bikes.map((bike) => storedBike(bike, rows)) };
   const fault = findDuplicate(records) ?? findOrphan(records);
-  return fault
-    ? { fault }
-    : { backup: { exportedAt: file.exportedAt, records, preferences: settings[0] ?? {} } };
+  return fault ? { fault } : { backup: { ...stamp.output, records, preferences: settings[0] ?? {} } };
 }
 
 /** In a file without `reading`, the bike's `currentOdo` is its reading, as of its latest record. */

@@ -1,4 +1,5 @@
 import { isExists } from 'date-fns/isExists';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import {
   FIRST_YEAR,
@@ -14,7 +15,17 @@ export const line = v.pipe(v.string(), v.maxLength(MAX_LINE_LENGTH));
 export const notes = v.pipe(v.string(), v.maxLength(MAX_NOTES_LENGTH));
 export const currency = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
 export const year = v.pipe(v.number(), v.integer(), v.minValue(FIRST_YEAR), v.maxValue(LAST_YEAR));
-export const timestamp = v.pipe(v.string(), v.isoTimestamp());
+
+const UTC_WITH_MILLISECONDS = /T[\d:]{8}\.\d{3}Z$/;
+
+/** Times are compared as text, so every other spelling becomes the app's own. */
+export const timestamp = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.transform((text) => (UTC_WITH_MILLISECONDS.test(text) ? text : parseISO(text).toJSON())),
+  // An impossible day has no JSON.
+  v.string(),
+);
 
 export const day = v.pipe(
   v.string(),
