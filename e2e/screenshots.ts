@@ -13,7 +13,12 @@ async function main() {
   const site = await serve('dist');
   const browser = await chromium.launch(chromiumOptions());
   for (const [colorScheme, screens] of Object.entries(PICTURES)) {
-    const phone = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5, locale: 'en-GB', colorScheme };
+    const phone = {
+      viewport: { width: 390, height: 844 },
+      deviceScaleFactor: 1.5,
+      locale: 'en-GB',
+      colorScheme,
+    };
     const page = await browser.newPage(phone);
     const rider = riderOf(page, site.url);
     await rider.start(sampleGarage);
