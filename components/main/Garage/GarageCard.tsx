@@ -68,9 +68,9 @@ export function GarageCard({ bike }: { bike: Bike }): ReactElement {
         ) : (
           <ActionButton
             look="outlined"
-            icon="plus"
             label={t('service.log')}
             accessibilityHint={bike.name}
+            style={styles.log}
             onPress={() => navigation.navigate('ServiceForm', { bikeId })}
           />
         )}
@@ -85,6 +85,8 @@ const useStyles = themed((palette) =>
     summary: { padding: GUTTER, paddingBottom: GAP, gap: 6 },
     identity: { gap: GAP, marginBottom: 4 },
     fact: { flex: 1, fontSize: 14 },
+    // Fills its line when a long label pushes it beneath the odometer.
+    log: { flexGrow: 1, paddingHorizontal: 14 },
     actions: {
       marginHorizontal: GUTTER,
       paddingVertical: 10,

@@ -58,5 +58,5 @@ export function OdometerButton({ bike }: { bike: Bike }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  reading: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  reading: { flexGrow: 100, flexShrink: 1, justifyContent: 'center' },
 });
