@@ -29,8 +29,7 @@ export function openDiary(): AppThunk<Promise<Diary | undefined>> {
 
 export function startApp(): AppThunk {
   return async (dispatch, _getState, { drafts }) => {
-    await drafts.load();
-    const diary = await dispatch(openDiary());
+    const [diary] = await Promise.all([dispatch(openDiary()), drafts.load()]);
     if (!diary) return;
     for (const key of drafts.keys()) {
       const [owner] = key.split('/');
