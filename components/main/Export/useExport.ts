@@ -7,6 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { shareHistory, type ExportResult } from '@/store/export/shareHistory';
 import type { ExportForm } from '@/types/export.types';
 import { describeProblem } from '@/utils/describe';
+import { afterPaint } from '@/utils/idle';
 
 const WHOLE_HISTORY: ExportForm = { format: 'pdf', from: '', to: '', costs: true, notes: true, fuel: true };
 
@@ -47,7 +48,7 @@ export function useExport(bikeId: string): Export {
     setResult(undefined);
     setBusy(true);
     // Writing a long history holds the thread, so the button first gets the chance to say so.
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await new Promise<void>(afterPaint);
     const outcome = await dispatch(shareHistory(bikeId, values));
     isSharing.current = false;
     setBusy(false);

@@ -1,16 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton, AppText } from '@/components/main/shared';
+import { ActionButton, AppText, useBottomBar } from '@/components/main/shared';
 import { openPoint } from '@/domain/import/preview';
 import { importHistory } from '@/domain/import/rules';
 import { useShowSaved } from '@/hooks/useAppNavigation';
 import { useChange } from '@/hooks/useChange';
-import { themed } from '@/hooks/usePalette';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { OpenFile } from '@/store/import/thunks';
 import { dotted } from '@/utils/describe';
-import { GAP, GUTTER } from '@/utils/metrics';
+import { afterPaint } from '@/utils/idle';
 import { ReadingProgress } from './ReadingProgress';
 
 interface ConfirmBarProps {
@@ -22,8 +20,7 @@ interface ConfirmBarProps {
 /** Stays in view, so that what is left out is said right beside the button. */
 export function ConfirmBar({ bikeId, file: { preview, choices }, progress }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bar = useBottomBar();
   const change = useChange();
   const showSaved = useShowSaved();
   const [isSaving, setSaving] = useState(false);
@@ -37,7 +34,7 @@ export function ConfirmBar({ bikeId, file: { preview, choices }, progress }: Con
     isUnderWay.current = true;
     setSaving(true);
     // The screen says "Adding…" before a long file holds it up.
-    await new Promise((resolve) => setTimeout(resolve));
+    await new Promise<void>(afterPaint);
     const isSaved = await change((confirmed) => importHistory(bikeId, preview, confirmed), {
       done: t('importing.added', { count: fresh.length }),
     });
@@ -52,7 +49,7 @@ export function ConfirmBar({ bikeId, file: { preview, choices }, progress }: Con
     unread.length > 0 && t('importing.leftOut', { count: unread.length }),
   );
   return (
-    <View style={[styles.bar, { paddingBottom: bottom + GAP }]}>
+    <View style={bar}>
       {progress === undefined ? (
         <AppText
           role="status"
@@ -75,15 +72,6 @@ export function ConfirmBar({ bikeId, file: { preview, choices }, progress }: Con
   );
 }
 
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    bar: {
-      gap: 8,
-      padding: GAP,
-      paddingHorizontal: GUTTER,
-      borderTopWidth: StyleSheet.hairlineWidth,
-      borderTopColor: palette.border,
-    },
-    outcome: { textAlign: 'center' },
-  }),
-);
+const styles = StyleSheet.create({
+  outcome: { textAlign: 'center' },
+});

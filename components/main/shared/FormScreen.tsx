@@ -2,7 +2,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Form } from '@/hooks/useForm';
-import { themed } from '@/hooks/usePalette';
 import { useTranslation } from '@/hooks/useTranslation';
 import { GAP, GUTTER } from '@/utils/metrics';
 import { hideToast } from '@/utils/toast';
@@ -12,6 +11,7 @@ import { layout } from './layout';
 import { Notice } from './Notice';
 import { PaperLook } from './PaperLook';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useBottomBar } from './useBottomBar';
 
 /** Keeps the focused field, and the error beneath it, above the Save bar. */
 const ROOM_ABOVE_KEYBOARD = 120;
@@ -31,7 +31,7 @@ export function FormScreen<Values>({
   ...header
 }: FormScreenProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const bar = useBottomBar();
   const { bottom } = useSafeAreaInsets();
   // An earlier Undo would lie over the fields.
   useEffect(hideToast, []);
@@ -56,7 +56,7 @@ export function FormScreen<Values>({
           )}
           <PaperLook>{children}</PaperLook>
         </KeyboardAwareScrollView>
-        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.bar, { paddingBottom: bottom + GAP }]}>
+        <KeyboardStickyView offset={{ opened: bottom }} style={bar}>
           {form.failure && <Notice tone="danger" text={form.failure} />}
           <View style={layout.wrap}>
             {otherSave && <ActionButton look="outlined" {...otherSave} style={styles.otherSave} />}
@@ -68,18 +68,8 @@ export function FormScreen<Values>({
   );
 }
 
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    fields: { padding: GUTTER, paddingTop: 8, gap: GUTTER },
-    bar: {
-      gap: 8,
-      paddingHorizontal: GUTTER,
-      paddingTop: GAP,
-      borderTopWidth: StyleSheet.hairlineWidth,
-      borderTopColor: palette.border,
-      backgroundColor: palette.page,
-    },
-    otherSave: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingHorizontal: GAP },
-    save: { flexGrow: 1, minWidth: 112 },
-  }),
-);
+const styles = StyleSheet.create({
+  fields: { padding: GUTTER, paddingTop: 8, gap: GUTTER },
+  otherSave: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingHorizontal: GAP },
+  save: { flexGrow: 1, minWidth: 112 },
+});

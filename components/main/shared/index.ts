@@ -39,3 +39,4 @@ export { TAB_NAVIGATOR } from './tabNavigator';
 export { Tappable } from './Tappable';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
+export { useBottomBar } from './useBottomBar';
