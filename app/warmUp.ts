@@ -20,8 +20,9 @@ import {
 import { GestureRoot } from '@/components/main/shared/gestureRoot';
 import { prefetchSwipes } from '@/components/main/shared/loadSwipes';
 import { costOf } from '@/domain/service/costs';
-import { historyOf, withYearHeadings } from '@/domain/service/history';
+import { historyOf } from '@/domain/service/history';
 import { lastDoneIn } from '@/domain/service/lastDone';
+import { withYearHeadings } from '@/domain/service/years';
 import { selectDiary, selectFormats, selectToday } from '@/store/selectors';
 import type { AppThunk, RootState } from '@/store/state';
 import { whenIdle } from '@/utils/idle';

@@ -4,11 +4,13 @@ import type { Money } from '@/types/service.types';
 
 /** Exact totals, one for each currency that has a known cost. Currencies are never converted. */
 export function totalsByCurrency(rows: readonly { cost?: DecimalText; currency: string }[]): Money[] {
-  const sums = new Map<string, Decimal>();
+  const sums = new Map<string, bigint>();
   for (const { cost, currency } of rows) {
-    if (cost !== undefined) sums.set(currency, sums.get(currency)?.plus(cost) ?? new Decimal(cost));
+    // Whole hundredths are exact within a cost's limits, and add up quickly enough for every keystroke.
+    if (cost !== undefined)
+      sums.set(currency, (sums.get(currency) ?? 0n) + BigInt(Math.round(Number(cost) * 100)));
   }
   return [...sums]
-    .map(([currency, sum]) => ({ currency, amount: sum.toFixed(2) }))
+    .map(([currency, sum]) => ({ currency, amount: new Decimal(String(sum)).dividedBy(100).toFixed(2) }))
     .sort((one, other) => (one.currency < other.currency ? -1 : 1));
 }

@@ -108,6 +108,17 @@ test('totals are exact and stay apart by currency', () => {
   expect(formatsFor('fr-FR').money(totals[1]).replace(/\s/g, ' ')).toBe('1 230,75 €');
 });
 
+test('totals stay exact beyond what a double can hold', () => {
+  const rows = Array(100_001).fill({ cost: '999999999.99', currency: 'EUR' });
+  expect(totalsByCurrency(rows)).toEqual([{ currency: 'EUR', amount: '100000999998999.99' }]);
+  expect(
+    totalsByCurrency([
+      { cost: '1.15', currency: 'EUR' },
+      { cost: '4.35', currency: 'EUR' },
+    ])[0].amount,
+  ).toBe('5.50');
+});
+
 test('a whole number keeps to its range', () => {
   expect(readWholeNumber(' 2021 ', 1885, 2199)).toEqual({ value: 2021 });
   for (const typed of ['21', '2021.5', '2e3', '2200']) {

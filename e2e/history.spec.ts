@@ -54,7 +54,48 @@ test('the year stays in view, and the rider can jump to another', async ({ page,
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, 1500);
   await expect(rider.rows('service-row').filter({ hasText: '25 Dec 2018' })).not.toBeInViewport();
-  await expect(rider.rows('year-row').filter({ hasText: '2018' }).last()).toBeInViewport();
+  await expect(rider.rows('sticky-heading')).toContainText('2018');
+  await expect(rider.rows('sticky-heading')).toBeInViewport({ ratio: 1 });
+});
+
+test('the newest years stick and can be jumped to like the others', async ({ page, rider }) => {
+  const years = Array.from({ length: 20 }, (_, index) => ({
+    date: `${2006 + index}-05-01`,
+    odo: `${index}00`,
+  }));
+  await rider.start(diaryOf({ services: years }));
+  await rider.openBike();
+  await expect(rider.rows('sticky-heading')).toHaveCount(0);
+  await rider.rows('year-row').first().click();
+  await rider.tap('2023');
+  await expect(rider.rows('service-row').filter({ hasText: '2024' })).not.toBeInViewport();
+  await page.mouse.move(195, 500);
+  for (const year of ['2023', '2022', '2021', '2020', '2019']) {
+    await page.mouse.wheel(0, 20);
+    await expect(rider.rows('sticky-heading')).toContainText(year);
+    const { height } = await rider.rows('service-row').first().boundingBox();
+    await page.mouse.wheel(0, height + 40);
+  }
+});
+
+test('rows below the first screen follow a search, and show the words that matched', async ({
+  page,
+  rider,
+}) => {
+  const notes = `${'Checked this and that. '.repeat(20)}Found a nail in the tyre.`;
+  const services = Array.from({ length: 40 }, (_, index) => ({
+    date: plusDays('2025-01-01', index),
+    odo: `${index}00`,
+    notes: index % 4 === 0 ? notes : 'Routine',
+  }));
+  await rider.start(diaryOf({ services }));
+  await rider.openBike();
+  await rider.fill({ Search: 'nail' });
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 2000);
+  await expect(rider.rows('service-row').filter({ hasText: /\D1 Jan 2025/ })).toBeInViewport();
+  await expect(rider.rows('service-row')).toHaveText(Array(10).fill(/… Found a nail in the tyre\.$/));
+  await expect(rider.rows('sticky-heading')).toContainText('10 services');
 });
 
 test('saving scrolls to the record’s sorted place and highlights it', async ({ rider }) => {

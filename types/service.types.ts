@@ -69,11 +69,15 @@ export interface ReplacementEntry extends Placed {
 
 export type HistoryEntry = ServiceEntry | ReplacementEntry;
 
+/** What each type is called in the rider's language. */
+export type ServiceNames = Readonly<Record<ServiceType, string>>;
+
 export interface YearHeading {
   kind: 'year';
   id: string;
   year: string;
-  services: ServiceEntry[];
+  /** That year's part of the list. */
+  entries: readonly HistoryEntry[];
 }
 
 export type HistoryRow = HistoryEntry | YearHeading;

@@ -3,7 +3,7 @@ import { daysBetween, fullMonthsBetween } from '@/domain/days';
 import type { Bike } from '@/types/bike.types';
 import type { Day } from '@/types/common.types';
 import type { Problem } from '@/types/rule.types';
-import { SERVICE_TYPES, type ServiceItem } from '@/types/service.types';
+import { SERVICE_TYPES, type ServiceItem, type ServiceNames } from '@/types/service.types';
 
 /** Joins the parts that are there with a middle dot. */
 export function dotted(...parts: (string | false | undefined)[]): string {
@@ -15,8 +15,8 @@ export function describeBike({ make, model, year }: Bike): string {
   return dotted([make, model].filter(Boolean).join(' '), year?.toString());
 }
 
-export function describeItem(item: Pick<ServiceItem, 'type' | 'label'>, t: TFunction): string {
-  return (item.type === 'other' && item.label) || t(`serviceType.${item.type}`);
+export function describeItem(item: Pick<ServiceItem, 'type' | 'label'>, names: ServiceNames): string {
+  return (item.type === 'other' && item.label) || names[item.type];
 }
 
 export function inChipOrder(items: readonly ServiceItem[]): ServiceItem[] {
@@ -24,9 +24,9 @@ export function inChipOrder(items: readonly ServiceItem[]): ServiceItem[] {
 }
 
 /** "Oil, Brakes, Fork seals". */
-export function describeWork(items: readonly ServiceItem[], t: TFunction): string {
-  const names = inChipOrder(items).map((item) => describeItem(item, t));
-  return names.join(', ') || t('serviceType.other');
+export function describeWork(items: readonly ServiceItem[], names: ServiceNames): string {
+  const jobs = inChipOrder(items).map((item) => describeItem(item, names));
+  return jobs.join(', ') || names.other;
 }
 
 /** "today", "12 days ago", "5 months ago", "3 years ago", or "in 4 days". */

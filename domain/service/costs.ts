@@ -25,9 +25,7 @@ export function summariseCosts(services: readonly ServiceEntry[], currentTotal: 
     count: entries.length,
     totals: costOf(entries),
   }));
-  const totals = totalsByCurrency(
-    years.flatMap((year) => year.totals.map(({ amount, currency }) => ({ cost: amount, currency }))),
-  );
+  const totals = costOf(services);
   const distance = currentTotal - services.reduce((low, { total }) => Math.min(low, total), currentTotal);
   const perThousand = (distance > 0 ? totals : []).map(({ amount, currency }) => ({
     currency,

@@ -5,14 +5,11 @@ import type { Records } from '@/types/diary.types';
 import {
   SERVICE_TYPES,
   type HistoryEntry,
-  type HistoryRow,
   type ServiceEntry,
   type ServiceItem,
   type ServiceSession,
   type ServiceType,
-  type YearHeading,
 } from '@/types/service.types';
-import { yearOf } from '../days';
 import { groupBy, rowsOfBike } from '../diary';
 import { totalAt, totalAtReplacement } from '../odometer/totals';
 
@@ -69,7 +66,7 @@ export function historyOf(records: Records, bike: Bike): readonly HistoryEntry[]
   return buildHistory(rowsOfBike(records.serviceSessions, bike.id), records.serviceItems, bike.replacements);
 }
 
-const servicesIn = weakMapMemoize((history: readonly HistoryEntry[]): readonly ServiceEntry[] =>
+export const servicesIn = weakMapMemoize((history: readonly HistoryEntry[]): readonly ServiceEntry[] =>
   history.filter((entry) => entry.kind === 'service'),
 );
 
@@ -89,28 +86,3 @@ export const servicesByType = weakMapMemoize((history: readonly HistoryEntry[]) 
   }
   return (type: ServiceType): readonly ServiceEntry[] => byType.get(type) ?? [];
 });
-
-/** The entries with a heading before each year, and where those headings stand. */
-export const withYearHeadings = weakMapMemoize(
-  (
-    entries: readonly HistoryEntry[],
-  ): {
-    rows: HistoryRow[];
-    headingIndices: number[];
-  } => {
-    const rows: HistoryRow[] = [];
-    const headingIndices: number[] = [];
-    let heading: YearHeading | undefined;
-    for (const entry of entries) {
-      if (!heading || !entry.date.startsWith(heading.year)) {
-        const year = yearOf(entry.date);
-        heading = { kind: 'year', id: `year-${year}`, year, services: [] };
-        headingIndices.push(rows.length);
-        rows.push(heading);
-      }
-      if (entry.kind === 'service') heading.services.push(entry);
-      rows.push(entry);
-    }
-    return { rows, headingIndices };
-  },
-);

@@ -18,19 +18,20 @@ export const lastDoneIn = weakMapMemoize((history: readonly HistoryEntry[]): rea
   }).sort((one, other) => other.count - one.count),
 );
 
-/** For each service of `type`, by id, the distance since the same job was done before. */
-export function distancesSincePrevious(
+const otherLabelsOf = weakMapMemoize((services: readonly ServiceEntry[]): readonly string[] =>
+  services.map(({ items }) => fold(items.find(({ type }) => type === 'other')?.label ?? '')),
+);
+
+/** How far the bike went between this service's job of `type` and the same job before it. */
+export function distanceSincePrevious(
   history: readonly HistoryEntry[],
   type: ServiceType,
-): Map<string, Tenths> {
-  const distances = new Map<string, Tenths>();
+  entry: ServiceEntry,
+): Tenths | undefined {
+  const services = servicesByType(history)(type);
+  const place = services.indexOf(entry);
   // "Other" covers unrelated jobs, so each label is its own chain.
-  const laterByLabel = new Map<string, ServiceEntry>();
-  for (const entry of servicesByType(history)(type)) {
-    const label = type === 'other' ? fold(entry.items.find((item) => item.type === type)?.label ?? '') : '';
-    const later = laterByLabel.get(label);
-    if (later && later.total >= entry.total) distances.set(later.id, later.total - entry.total);
-    laterByLabel.set(label, entry);
-  }
-  return distances;
+  const labels = type === 'other' ? otherLabelsOf(services) : undefined;
+  const previous = services[labels ? labels.indexOf(labels[place] ?? '', place + 1) : place + 1];
+  return previous && previous.total <= entry.total ? entry.total - previous.total : undefined;
 }

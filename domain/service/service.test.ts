@@ -1,13 +1,23 @@
-import { assert, integer, property, shuffledSubarray, tuple, uniqueArray } from 'fast-check';
+import {
+  array,
+  assert,
+  constantFrom,
+  integer,
+  property,
+  shuffledSubarray,
+  tuple,
+  uniqueArray,
+} from 'fast-check';
 import { de } from '@/i18n/de';
 import { BIKE_ID, TODAY, after, contextOf, diaryOf } from '@/testing/diaries';
 import { typeService } from '@/testing/forms';
 import { plusDays } from '../days';
 import { summariseCosts } from './costs';
-import { historyOf, servicesOf, withYearHeadings } from './history';
-import { distancesSincePrevious, lastDoneIn } from './lastDone';
+import { historyOf, servicesOf } from './history';
+import { distanceSincePrevious, lastDoneIn } from './lastDone';
 import { deleteService, moveService } from './rules';
-import { filterHistory } from './search';
+import { filterHistory, fromFirstHit } from './search';
+import { withYearHeadings } from './years';
 import { pastDetails, pastWorkshops, suggest } from './suggestions';
 
 const context = contextOf();
@@ -177,7 +187,7 @@ describe('the history', () => {
 
   test('has a heading for each year', () => {
     const { rows, headingIndices } = withYearHeadings(history);
-    expect(headingIndices.map((index) => [rows[index].year, ids(rows[index].services)])).toEqual([
+    expect(headingIndices.map((index) => [rows[index].year, ids(rows[index].entries)])).toEqual([
       ['2026', '4'],
       ['2025', '3 2'],
       ['2024', '1'],
@@ -190,8 +200,20 @@ describe('the history', () => {
       'chain 2025-09-01',
       'oilFilter 2025-03-01',
     ]);
-    expect([...distancesSincePrevious(history, 'chain')]).toEqual([['service-3', 80_000]]);
-    expect([...distancesSincePrevious(history, 'other')]).toEqual([['service-4', 100_000]]);
+    const lasted = (type) =>
+      filterHistory(history, { query: '', type }, de.serviceType).map((entry) => [
+        entry.id,
+        distanceSincePrevious(history, type, entry),
+      ]);
+    expect(lasted('chain')).toEqual([
+      ['service-3', 80_000],
+      ['service-1', undefined],
+    ]);
+    expect(lasted('other')).toEqual([
+      ['service-4', 100_000],
+      ['service-3', undefined],
+      ['service-1', undefined],
+    ]);
   });
 
   test.each([
@@ -206,7 +228,53 @@ describe('the history', () => {
     ['  ', 'chain', '3 1'],
     ['.*', undefined, ''],
   ])('searching "%s" within %s finds "%s"', (query, type, found) => {
-    expect(ids(filterHistory(history, { query, type }, (each) => de.serviceType[each]))).toBe(found);
+    expect(ids(filterHistory(history, { query, type }, de.serviceType))).toBe(found);
+  });
+
+  test('search and year headings agree with reading every service in turn', () => {
+    const text = array(constantFrom('a', 'b', 'c', ' '), { maxLength: 5 }).map((letters) => letters.join(''));
+    const service = tuple(integer({ min: 0, max: 1500 }), text, constantFrom('oil', 'chain'));
+    const names = { oil: 'x', chain: 'ab' };
+    assert(
+      property(
+        array(service, { maxLength: 30 }),
+        text,
+        constantFrom(undefined, 'oil'),
+        (rows, query, type) => {
+          const records = diaryOf({
+            services: rows.map(([days, notes, job]) => ({
+              date: plusDays(TODAY, -days),
+              odo: '1',
+              notes,
+              types: [job],
+            })),
+          });
+          const all = historyOf(records, records.bikes[0]);
+          const expected = all.filter(
+            ({ session, items: [item] }) =>
+              (!type || item.type === type) &&
+              query.split(' ').every((word) => `${session.notes} ${names[item.type]}`.includes(word)),
+          );
+          const years = [...new Set(expected.map(({ date }) => date.slice(0, 4)))];
+          const headed = withYearHeadings(filterHistory(all, { query, type }, names));
+          expect(headed.rows.map((row) => row.year ?? row)).toEqual(
+            years.flatMap((year) => [year, ...expected.filter(({ date }) => date.startsWith(year))]),
+          );
+          expect(headed.headingIndices.map((index) => headed.rows[index].year)).toEqual(years);
+        },
+      ),
+    );
+  });
+
+  const LONG_NOTE =
+    'Took the tank off, checked every hose and clip on the way,\nand found the Zündkerze loose.';
+  test.each([
+    ['zuendkerze', '… found the Zündkerze loose.'],
+    ['loose tank', LONG_NOTE],
+    ['brakes', LONG_NOTE],
+    ['', LONG_NOTE],
+  ])('a long note found by "%s" shows its hit', (query, shown) => {
+    expect(fromFirstHit(LONG_NOTE, query)).toBe(shown);
   });
 
   test('sums costs in total, by year and per 1,000, for each currency', () => {

@@ -39,7 +39,7 @@ export function describeRecord(
     record.kind === 'fuel'
       ? [t('importing.fillUp', { litres: formats.number(record.litres) }), []]
       : [
-          record.jobs.map((job) => describeItem(job, t)).join(', '),
+          record.jobs.map((job) => describeItem(job, t('serviceType', { returnObjects: true }))).join(', '),
           [...record.jobs.map(({ detail }) => detail), record.workshop],
         ];
   return { title, cost, extras: excerptOf(dotted(...texts, record.notes)) || undefined };

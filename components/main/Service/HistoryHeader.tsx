@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DueStrip } from '@/components/main/Reminder/DueStrip';
 import { historyOf } from '@/domain/service/history';
-import { searchTextsOf, type HistoryFilter } from '@/domain/service/search';
+import { filterHistory, type HistoryFilter } from '@/domain/service/search';
 import { useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
 import { GAP } from '@/utils/metrics';
 import { BikeSummary } from './BikeSummary';
@@ -12,23 +13,24 @@ import { SearchField } from './SearchField';
 
 interface HistoryHeaderProps {
   bike: Bike;
-  filter: HistoryFilter;
   onFilter: (change: Partial<HistoryFilter>) => void;
+  onLift: (offset: number | undefined) => void;
 }
 
-export function HistoryHeader({ bike, filter, onFilter }: HistoryHeaderProps): ReactElement {
+export function HistoryHeader({ bike, onFilter, onLift }: HistoryHeaderProps): ReactElement {
+  const { serviceNames } = useTranslation();
   const history = historyOf(useDiary(), bike);
   return (
     <View style={styles.header}>
       <BikeSummary bike={bike} />
       {!bike.archivedAt && <DueStrip bike={bike} />}
-      <LastDoneTiles bike={bike} selected={filter.type} onSelect={(type) => onFilter({ type })} />
+      <LastDoneTiles bike={bike} onSelect={(type) => onFilter({ type })} />
       {history.length > 0 && (
         <SearchField
-          value={filter.query}
           onChange={(query) => onFilter({ query })}
-          // Folding the texts while the keyboard opens keeps the first keystroke quick.
-          onFocus={() => searchTextsOf(history)}
+          // A trial search while the keyboard opens builds the index, and keeps the first keystroke quick.
+          onFocus={() => filterHistory(history, { query: 'e' }, serviceNames)}
+          onLift={onLift}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, SERVICE_ICONS, layout } from '@/components/main/shared';
 import type { LastDone } from '@/domain/service/lastDone';
@@ -8,6 +8,7 @@ import type { OdoUnit } from '@/types/bike.types';
 import type { Tenths } from '@/types/common.types';
 import type { ServiceType } from '@/types/service.types';
 import { describeAge, dotted } from '@/utils/describe';
+import { ChosenTypeContext } from './filterContext';
 
 /** A tile grows past this with its text. */
 export const TILE_WIDTH = 104;
@@ -16,36 +17,30 @@ interface LastDoneTileProps {
   job: LastDone;
   unit: OdoUnit;
   currentTotal: Tenths;
-  isSelected: boolean;
   onSelect: (type: ServiceType | undefined) => void;
 }
 
-export function LastDoneTile({
-  job,
-  unit,
-  currentTotal,
-  isSelected,
-  onSelect,
-}: LastDoneTileProps): ReactElement {
-  const { t } = useTranslation();
+export function LastDoneTile({ job, unit, currentTotal, onSelect }: LastDoneTileProps): ReactElement {
+  const { t, serviceNames } = useTranslation();
   const formats = useFormats();
   const today = useToday();
   const { type, entry } = job;
-  const name = t(`serviceType.${type}`);
+  const isSelected = useContext(ChosenTypeContext) === type;
+  const name = serviceNames[type];
   const distance = formats.distance(currentTotal - entry.total, unit);
-  const since = [t('history.distanceAgo', { distance }), describeAge(entry.date, today, t)];
-  const when = [formats.date(entry.date), formats.distance(entry.session.odo, unit)];
+  const since = `${t('history.distanceAgo', { distance })}\n${describeAge(entry.date, today, t)}`;
+  const when = `${formats.date(entry.date)}\n${formats.distance(entry.session.odo, unit)}`;
 
   return (
     <Card
       testID="last-done-tile"
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={`${t('history.lastDone')}: ${dotted(name, ...since, ...when)}`}
+      aria-label={`${t('history.lastDone')}: ${dotted(name, ...`${since}\n${when}`.split('\n'))}`}
       accessibilityHint={t('history.filterHint')}
       tint={isSelected ? 'accent' : 'plain'}
       onPress={() => onSelect(isSelected ? undefined : type)}
-      style={styles.tile}
+      style={[styles.tile, isSelected && styles.edged]}
     >
       <View style={[layout.row, styles.name]}>
         <Icon name={isSelected ? 'check' : SERVICE_ICONS[type]} size={18} />
@@ -53,9 +48,9 @@ export function LastDoneTile({
           {name}
         </AppText>
       </View>
-      <AppText variant="detail">{since.join('\n')}</AppText>
+      <AppText variant="detail">{since}</AppText>
       <AppText variant="detail" tone="muted">
-        {when.join('\n')}
+        {when}
       </AppText>
     </Card>
   );
@@ -63,5 +58,7 @@ export function LastDoneTile({
 
 const styles = StyleSheet.create({
   tile: { minWidth: TILE_WIDTH, maxWidth: 280, paddingHorizontal: 10, paddingVertical: 8, gap: 3 },
+  // The accent edge takes its room from the padding, so the tiles beside it stay still.
+  edged: { paddingLeft: 7 },
   name: { gap: 4 },
 });

@@ -13,12 +13,11 @@ import { LastDoneTile, TILE_WIDTH } from './LastDoneTile';
 
 interface LastDoneTilesProps {
   bike: Bike;
-  selected?: ServiceType;
   onSelect: (type: ServiceType | undefined) => void;
 }
 
 /** When each job was last done. A tile also filters the history to its job. */
-export function LastDoneTiles({ bike, selected, onSelect }: LastDoneTilesProps): ReactElement | null {
+export function LastDoneTiles({ bike, onSelect }: LastDoneTilesProps): ReactElement | null {
   const { t } = useTranslation();
   const diary = useDiary();
   const inView = Math.ceil(useWindowDimensions().width / TILE_WIDTH);
@@ -35,7 +34,6 @@ export function LastDoneTiles({ bike, selected, onSelect }: LastDoneTilesProps):
           job={job}
           unit={bike.odoUnit}
           currentTotal={currentTotal}
-          isSelected={job.type === selected}
           onSelect={onSelect}
         />
       ))}

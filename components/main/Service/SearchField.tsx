@@ -1,39 +1,51 @@
-import type { ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, IconAction, layout } from '@/components/main/shared';
 import { themed, usePalette } from '@/hooks/usePalette';
 import { useTranslation } from '@/hooks/useTranslation';
 import { pauseIdleWork } from '@/utils/idle';
 import { FACES, GUTTER, TOUCH } from '@/utils/metrics';
+import { QueryContext } from './filterContext';
+import { useKeyboardLift } from './useKeyboardLift';
 
 interface SearchFieldProps {
-  value: string;
   onChange: (query: string) => void;
   onFocus: () => void;
+  onLift: (offset: number | undefined) => void;
 }
 
-export function SearchField({ value, onChange, onFocus }: SearchFieldProps): ReactElement {
+export function SearchField({ onChange, onFocus, onLift }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const query = useContext(QueryContext);
   const styles = useStyles();
+  const [isFocused, setFocused] = useState(false);
+  const onLayout = useKeyboardLift(isFocused, onLift);
   return (
-    <View style={[layout.row, styles.field]}>
+    <View onLayout={onLayout} style={[layout.row, styles.field, isFocused && styles.focused]}>
       <Icon name="magnify" size={22} tone="muted" />
       <TextInput
         aria-label={t('history.search')}
         placeholder={t('history.search')}
         placeholderTextColor={palette.muted}
         selectionColor={palette.accent}
-        value={value}
+        value={query}
         onChangeText={onChange}
         onKeyPress={pauseIdleWork}
-        onFocus={onFocus}
+        onFocus={() => {
+          setFocused(true);
+          onFocus();
+        }}
+        onBlur={() => setFocused(false)}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
         style={styles.input}
       />
-      {value !== '' && <IconAction icon="close" label={t('history.clear')} onPress={() => onChange('')} />}
+      {/* Always mounted, so that the first letter need not wait for it. */}
+      <View style={query === '' && layout.gone}>
+        <IconAction icon="close" label={t('history.clear')} onPress={() => onChange('')} />
+      </View>
     </View>
   );
 }
@@ -47,6 +59,7 @@ const useStyles = themed((palette) =>
       borderWidth: 1,
       borderColor: palette.outline,
     },
+    focused: { borderColor: palette.accent },
     input: {
       flex: 1,
       minWidth: 0,

@@ -12,7 +12,7 @@ import { describeAge, describeItem, dotted, inChipOrder } from '@/utils/describe
 import { RecordActions } from './RecordActions';
 
 export function ServiceRecordScreen({ route }: ScreenProps<'ServiceRecord'>): ReactElement | null {
-  const { t } = useTranslation();
+  const { t, serviceNames } = useTranslation();
   const formats = useFormats();
   const today = useToday();
   const bike = useBike(route.params.bikeId);
@@ -32,7 +32,7 @@ export function ServiceRecordScreen({ route }: ScreenProps<'ServiceRecord'>): Re
           <View key={item.id} style={layout.row}>
             <Icon name={SERVICE_ICONS[item.type]} size={24} />
             <View style={layout.fill}>
-              <AppText variant="strong">{describeItem(item, t)}</AppText>
+              <AppText variant="strong">{describeItem(item, serviceNames)}</AppText>
               <FieldNote hint={item.detail} />
             </View>
           </View>

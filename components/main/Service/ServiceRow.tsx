@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SwipeRow, layout } from '@/components/main/shared';
+import { fromFirstHit } from '@/domain/service/search';
 import { useFormats } from '@/hooks/useStore';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Bike } from '@/types/bike.types';
@@ -16,6 +17,8 @@ const PREVIEW_LENGTH = 200;
 interface ServiceRowProps {
   bike: Bike;
   entry: ServiceEntry;
+  /** The search that found this service. */
+  query: string;
   /** The distance since the previous job of the type that the history is filtered to. */
   sincePrevious?: Tenths;
   isHighlighted: boolean;
@@ -25,11 +28,12 @@ interface ServiceRowProps {
 export function ServiceRow({
   bike,
   entry,
+  query,
   sincePrevious,
   isHighlighted,
   actions,
 }: ServiceRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, serviceNames } = useTranslation();
   const formats = useFormats();
   const { id, session, items } = entry;
   const { cost, currency } = session;
@@ -50,7 +54,7 @@ export function ServiceRow({
       >
         <View style={layout.spread}>
           <AppText variant="strong" style={styles.work}>
-            {describeWork(items, t)}
+            {describeWork(items, serviceNames)}
           </AppText>
           {cost !== undefined && (
             <AppText variant="label">{formats.money({ amount: cost, currency })}</AppText>
@@ -66,7 +70,7 @@ export function ServiceRow({
         )}
         {extras !== '' && (
           <AppText variant="detail" tone="muted" numberOfLines={2}>
-            {extras.slice(0, PREVIEW_LENGTH)}
+            {fromFirstHit(extras, query).slice(0, PREVIEW_LENGTH)}
           </AppText>
         )}
       </Card>

@@ -1,21 +1,16 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import {
-  EmptyNote,
-  FloatingAction,
-  RecordList,
-  layout,
-  type RecordListHandle,
-} from '@/components/main/shared';
-import { historyOf, withYearHeadings } from '@/domain/service/history';
-import { distancesSincePrevious } from '@/domain/service/lastDone';
+import { EmptyNote, FloatingAction, RecordList, type RecordListHandle } from '@/components/main/shared';
+import { historyOf } from '@/domain/service/history';
+import { distanceSincePrevious } from '@/domain/service/lastDone';
 import { filterHistory, type HistoryFilter } from '@/domain/service/search';
+import { withYearHeadings } from '@/domain/service/years';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDialog } from '@/hooks/useDialog';
 import { useBike, useDiary } from '@/hooks/useStore';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { BikeTabProps } from '@/types/navigation.types';
 import type { HistoryRow } from '@/types/service.types';
+import { ChosenTypeContext, QueryContext } from './filterContext';
 import { HistoryHeader } from './HistoryHeader';
 import { ReplacementRow } from './ReplacementRow';
 import { ServiceRow } from './ServiceRow';
@@ -25,7 +20,7 @@ import { YearRow } from './YearRow';
 const NO_FILTER: HistoryFilter = { query: '' };
 
 export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, serviceNames } = useTranslation();
   const navigation = useAppNavigation();
   const showDialog = useDialog();
   const diary = useDiary();
@@ -34,6 +29,7 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
   const list = useRef<RecordListHandle>(null);
 
   const [filter, setFilter] = useState(NO_FILTER);
+  const [lift, setLift] = useState<number>();
   const [lastSaved, setLastSaved] = useState(saved);
   if (saved !== lastSaved) {
     // The filter might hide the record that was just saved.
@@ -42,10 +38,7 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
   }
 
   const history = historyOf(diary, bike);
-  const { rows, headingIndices } = withYearHeadings(
-    filterHistory(history, filter, (type) => t(`serviceType.${type}`)),
-  );
-  const sincePrevious = filter.type && distancesSincePrevious(history, filter.type);
+  const { rows, headingIndices } = withYearHeadings(filterHistory(history, filter, serviceNames));
 
   const jumpToYear = async (): Promise<void> => {
     const index = await showDialog({
@@ -63,7 +56,12 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
     if (row.kind === 'year') return <YearRow heading={row} onPress={jumpToYear} />;
     const shared = { bike, isHighlighted, actions };
     return row.kind === 'service' ? (
-      <ServiceRow entry={row} sincePrevious={sincePrevious?.get(row.id)} {...shared} />
+      <ServiceRow
+        entry={row}
+        query={filter.query}
+        sincePrevious={filter.type && distanceSincePrevious(history, filter.type, row)}
+        {...shared}
+      />
     ) : (
       <ReplacementRow entry={row} {...shared} />
     );
@@ -92,28 +90,32 @@ export function ServicesTab({ bikeId, saved }: BikeTabProps): ReactElement {
     );
 
   return (
-    <View style={layout.fill}>
-      <RecordList
-        ref={list}
-        rows={rows}
-        saved={saved}
-        renderRow={renderRow}
-        stickyRows={headingIndices}
-        header={
-          <HistoryHeader
-            bike={bike}
-            filter={filter}
-            onFilter={(change) => setFilter((last) => ({ ...last, ...change }))}
-          />
-        }
-        empty={empty}
-      />
-      {!bike.archivedAt && (
-        <FloatingAction
-          label={t('service.log')}
-          onPress={() => navigation.navigate('ServiceForm', { bikeId })}
+    <QueryContext value={filter.query}>
+      <ChosenTypeContext value={filter.type}>
+        <RecordList
+          ref={list}
+          rows={rows}
+          saved={saved}
+          renderRow={renderRow}
+          headings={headingIndices}
+          filter={filter}
+          lift={lift}
+          header={
+            <HistoryHeader
+              bike={bike}
+              onLift={setLift}
+              onFilter={(change) => setFilter((last) => ({ ...last, ...change }))}
+            />
+          }
+          empty={empty}
         />
-      )}
-    </View>
+        {!bike.archivedAt && (
+          <FloatingAction
+            label={t('service.log')}
+            onPress={() => navigation.navigate('ServiceForm', { bikeId })}
+          />
+        )}
+      </ChosenTypeContext>
+    </QueryContext>
   );
 }

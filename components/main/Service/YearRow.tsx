@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Tappable, layout } from '@/components/main/shared';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type View } from 'react-native';
+import { AppText, Icon, Tappable } from '@/components/main/shared';
 import { costOf } from '@/domain/service/costs';
-import { themed } from '@/hooks/usePalette';
+import { servicesIn } from '@/domain/service/history';
 import { useFormats } from '@/hooks/useStore';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { YearHeading } from '@/types/service.types';
@@ -11,34 +11,41 @@ import { GUTTER } from '@/utils/metrics';
 
 export function YearRow({ heading, onPress }: { heading: YearHeading; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const formats = useFormats();
-  const { year, services } = heading;
+  const { year } = heading;
+  const services = servicesIn(heading.entries);
   const summary = dotted(t('history.count', { count: services.length }), formats.totals(costOf(services)));
+  const button = useRef<View>(null);
+  const press = (): void => {
+    // A browser would give the focus back after the dialog, and so scroll back here.
+    button.current?.blur();
+    onPress();
+  };
   return (
-    <View style={styles.ground}>
-      <Tappable
-        testID="year-row"
-        aria-label={dotted(year, summary, t('history.jump'))}
-        onPress={onPress}
-        style={[layout.spread, styles.row]}
-      >
-        <View style={styles.year}>
-          <AppText variant="heading">{year}</AppText>
-          <Icon name="chevron-down" />
-        </View>
-        <AppText variant="detail" tone="muted" style={layout.shrink}>
-          {summary}
-        </AppText>
-      </Tappable>
-    </View>
+    <Tappable
+      ref={button}
+      testID="year-row"
+      aria-label={dotted(year, summary, t('history.jump'))}
+      onPress={press}
+      style={styles.row}
+    >
+      <AppText variant="heading">{year}</AppText>
+      <Icon name="chevron-down" />
+      <AppText variant="detail" tone="muted" style={styles.summary}>
+        {summary}
+      </AppText>
+    </Tappable>
   );
 }
 
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    ground: { backgroundColor: palette.page },
-    row: { alignContent: 'center', paddingHorizontal: GUTTER },
-    year: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  }),
-);
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 2,
+    paddingHorizontal: GUTTER,
+  },
+  summary: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

@@ -2,6 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themed } from '@/hooks/usePalette';
 import { GUTTER, RADIUS, SHADOW } from '@/utils/metrics';
+import { INLAY, Inlay } from './Inlay';
 import { SwipedContext } from './swipeContext';
 import { Tappable } from './Tappable';
 
@@ -19,9 +20,11 @@ export function Card({ tint = 'plain', onPress, style, children, ...view }: Card
   const isSwiped = useContext(SwipedContext) !== undefined;
   const look = [styles.card, styles[tint], style];
   return onPress ? (
-    <Tappable {...view} onPress={() => isSwiped || onPress()} style={look}>
-      {children}
-    </Tappable>
+    <Inlay value={children}>
+      <Tappable {...view} onPress={() => isSwiped || onPress()} style={look}>
+        {INLAY}
+      </Tappable>
+    </Inlay>
   ) : (
     <View {...view} style={look}>
       {children}

@@ -4,8 +4,9 @@ import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { INLAY, Inlay } from './Inlay';
 import { SwipeButton } from './SwipeButton';
-import { RowContentContext, SwipedContext, type SwipeAction } from './swipeContext';
+import { SwipedContext, type SwipeAction } from './swipeContext';
 
 export interface SwipeActionsProps {
   /** The record's id: a list reuses a row for another record as it scrolls. */
@@ -23,8 +24,6 @@ function closeOthers(row: SwipeableMethods | null): void {
   if (row) openRows.add(row);
 }
 
-const renderContent = (content: ReactNode): ReactNode => content;
-
 export function SwipeActions({ id, onEdit, onDelete, children }: SwipeActionsProps): ReactElement {
   const row = useRef<SwipeableMethods>(null);
   const [phase, setPhase] = useState<'closed' | 'moved' | 'editOpen'>('closed');
@@ -41,7 +40,7 @@ export function SwipeActions({ id, onEdit, onDelete, children }: SwipeActionsPro
 
   return (
     <SwipedContext value={phase === 'closed' ? undefined : act}>
-      <RowContentContext value={children}>
+      <Inlay value={children}>
         <View>
           <Swipeable
             ref={row}
@@ -65,12 +64,12 @@ export function SwipeActions({ id, onEdit, onDelete, children }: SwipeActionsPro
               <SwipeButton action="delete" place={isEditOpen ? 'frameOnly' : 'behind'} />
             )}
           >
-            <RowContentContext.Consumer>{renderContent}</RowContentContext.Consumer>
+            {INLAY}
           </Swipeable>
           {/* The swipeable's unseen Delete layer would take the taps meant for an Edit beneath it. */}
           {isEditOpen && <SwipeButton action="edit" place="onTop" />}
         </View>
-      </RowContentContext>
+      </Inlay>
     </SwipedContext>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { whenIdle } from '@/utils/idle';
 import { GAP, GUTTER } from '@/utils/metrics';
+import { INLAY, Inlay } from './Inlay';
 import { loadSwipes, type Swipes } from './loadSwipes';
 import type { SwipeActionsProps } from './SwipeActions';
 
@@ -17,9 +18,13 @@ export function SwipeRow({ isReadOnly, children, ...actions }: SwipeRowProps): R
   useEffect(() => whenIdle(() => loadSwipes().then(setSwipes)), []);
 
   return (
-    <View style={styles.row}>
-      {swipes && !isReadOnly ? <swipes.SwipeActions {...actions}>{children}</swipes.SwipeActions> : children}
-    </View>
+    <Inlay
+      value={
+        swipes && !isReadOnly ? <swipes.SwipeActions {...actions}>{children}</swipes.SwipeActions> : children
+      }
+    >
+      <View style={styles.row}>{INLAY}</View>
+    </Inlay>
   );
 }
 

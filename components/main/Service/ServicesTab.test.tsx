@@ -1,0 +1,52 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView, StyleSheet } from 'react-native';
+import { plusDays } from '@/domain/days';
+import { diaryOf } from '@/testing/diaries';
+import { renderApp, tap, type } from '@/testing/renderApp';
+
+const diary = diaryOf({
+  services: Array.from({ length: 8 }, (_, index) => ({
+    date: plusDays('2026-01-01', index),
+    odo: `${index}00`,
+    types: [index % 4 === 0 ? 'chain' : 'oil'],
+  })),
+});
+
+async function openHistory() {
+  await renderApp({ diary });
+  fireEvent.press(screen.getByText('Street Triple'));
+  await rowCount(8);
+}
+
+const rowCount = (count) =>
+  waitFor(() => expect(screen.queryAllByTestId('service-row').length).toBe(count), { timeout: 30_000 });
+
+test('a search and a tile narrow the whole history, and clearing brings it back', async () => {
+  await openHistory();
+  await type('Search', 'oil');
+  await rowCount(6);
+  await tap(/Last done: Chain/, 'checkbox');
+  await rowCount(0);
+  await tap('Clear');
+  await rowCount(2);
+  expect(screen.getAllByTestId('service-row')[0]).toHaveTextContent(/400\skm since the previous one/);
+  await tap(/Last done: Chain/, 'checkbox');
+  await rowCount(8);
+});
+
+test('the keyboard lifts the search field to the top, with room below it until it closes', async () => {
+  await openHistory();
+  const list = screen.UNSAFE_getAllByType(ScrollView).findLast(({ props }) => !props.horizontal);
+  const room = () => StyleSheet.flatten(list.props.contentContainerStyle).paddingBottom;
+  const usualRoom = room();
+  const field = screen.getByLabelText('Search');
+  fireEvent(field, 'layout', { nativeEvent: { layout: { y: 306, height: 50 } } });
+  fireEvent(field, 'focus');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  await waitFor(() => expect(list.instance.scrollTo).toHaveBeenCalledWith({ x: 0, y: 300, animated: true }));
+  expect(room()).toBeGreaterThan(800);
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+  expect(room()).toBe(usualRoom);
+});
