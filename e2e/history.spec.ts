@@ -31,6 +31,11 @@ test('a tile says when a job was last done, and filters to how long it lasted', 
   await rider.fill({ Search: 'pads' });
   await expect(rider.text('No service matches')).toBeVisible();
   await rider.tap('Clear search and filter');
+  await expect(rider.field('Search')).toHaveValue('');
+  await rider.fill({ Search: 'pads' });
+  await expect(rider.rows('service-row')).toHaveCount(1);
+  await rider.tap('Clear');
+  await expect(rider.field('Search')).toHaveValue('');
   await expect(rider.rows('service-row').filter({ hasText: 'Front pads' })).toBeVisible();
 });
 
@@ -92,8 +97,12 @@ test('rows below the first screen follow a search, and show the words that match
   await rider.openBike();
   await rider.fill({ Search: 'nail' });
   await page.mouse.move(195, 500);
-  await page.mouse.wheel(0, 2000);
-  await expect(rider.rows('service-row').filter({ hasText: /\D1 Jan 2025/ })).toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(rider.rows('service-row').filter({ hasText: /\D1 Jan 2025/ })).toBeInViewport({
+      timeout: 1000,
+    });
+  }).toPass();
   await expect(rider.rows('service-row')).toHaveText(Array(10).fill(/… Found a nail in the tyre\.$/));
   await expect(rider.rows('sticky-heading')).toContainText('10 services');
 });

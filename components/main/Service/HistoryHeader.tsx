@@ -25,14 +25,13 @@ export function HistoryHeader({ bike, onFilter, onLift }: HistoryHeaderProps): R
       <BikeSummary bike={bike} />
       {!bike.archivedAt && <DueStrip bike={bike} />}
       <LastDoneTiles bike={bike} onSelect={(type) => onFilter({ type })} />
-      {history.length > 0 && (
-        <SearchField
-          onChange={(query) => onFilter({ query })}
-          // A trial search while the keyboard opens builds the index, and keeps the first keystroke quick.
-          onFocus={() => filterHistory(history, { query: 'e' }, serviceNames)}
-          onLift={onLift}
-        />
-      )}
+      <SearchField
+        isHidden={history.length === 0}
+        onChange={(query) => onFilter({ query })}
+        // A trial search while the keyboard opens builds the index, and keeps the first keystroke quick.
+        onFocus={() => filterHistory(history, { query: 'e' }, serviceNames)}
+        onLift={onLift}
+      />
     </View>
   );
 }

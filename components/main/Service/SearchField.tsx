@@ -1,35 +1,41 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon, IconAction, layout } from '@/components/main/shared';
+import { Icon, layout } from '@/components/main/shared';
 import { themed, usePalette } from '@/hooks/usePalette';
 import { useTranslation } from '@/hooks/useTranslation';
 import { pauseIdleWork } from '@/utils/idle';
 import { FACES, GUTTER, TOUCH } from '@/utils/metrics';
-import { QueryContext } from './filterContext';
+import { ClearSearch } from './ClearSearch';
 import { useKeyboardLift } from './useKeyboardLift';
 
 interface SearchFieldProps {
+  /** Hidden and not removed, since the input alone holds its text. */
+  isHidden: boolean;
   onChange: (query: string) => void;
   onFocus: () => void;
   onLift: (offset: number | undefined) => void;
 }
 
-export function SearchField({ onChange, onFocus, onLift }: SearchFieldProps): ReactElement {
+/** The input keeps its own text, so a letter never waits for React to hand it back. */
+export function SearchField({ isHidden, onChange, onFocus, onLift }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const query = useContext(QueryContext);
+  const input = useRef<TextInput>(null);
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   const onLayout = useKeyboardLift(isFocused, onLift);
   return (
-    <View onLayout={onLayout} style={[layout.row, styles.field, isFocused && styles.focused]}>
+    <View
+      onLayout={onLayout}
+      style={[layout.row, styles.field, isFocused && styles.focused, isHidden && layout.gone]}
+    >
       <Icon name="magnify" size={22} tone="muted" />
       <TextInput
+        ref={input}
         aria-label={t('history.search')}
         placeholder={t('history.search')}
         placeholderTextColor={palette.muted}
         selectionColor={palette.accent}
-        value={query}
         onChangeText={onChange}
         onKeyPress={pauseIdleWork}
         onFocus={() => {
@@ -42,10 +48,7 @@ export function SearchField({ onChange, onFocus, onLift }: SearchFieldProps): Re
         returnKeyType="search"
         style={styles.input}
       />
-      {/* Always mounted, so that the first letter need not wait for it. */}
-      <View style={query === '' && layout.gone}>
-        <IconAction icon="close" label={t('history.clear')} onPress={() => onChange('')} />
-      </View>
+      <ClearSearch input={input} onPress={() => onChange('')} />
     </View>
   );
 }

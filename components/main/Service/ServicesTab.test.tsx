@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { plusDays } from '@/domain/days';
 import { diaryOf } from '@/testing/diaries';
 import { renderApp, tap, type } from '@/testing/renderApp';
@@ -23,12 +23,14 @@ const rowCount = (count) =>
 
 test('a search and a tile narrow the whole history, and clearing brings it back', async () => {
   await openHistory();
+  TextInput.prototype.clear.mockClear();
   await type('Search', 'oil');
   await rowCount(6);
   await tap(/Last done: Chain/, 'checkbox');
   await rowCount(0);
   await tap('Clear');
   await rowCount(2);
+  expect(TextInput.prototype.clear).toHaveBeenCalledTimes(1);
   expect(screen.getAllByTestId('service-row')[0]).toHaveTextContent(/400\skm since the previous one/);
   await tap(/Last done: Chain/, 'checkbox');
   await rowCount(8);
