@@ -118,6 +118,18 @@ test('saving scrolls to the record’s sorted place and highlights it', async ({
   await expect(saved).toHaveCSS('border-left-width', '3px');
 });
 
+test('the oldest record, once saved, stands clear of the floating button', async ({ rider }) => {
+  await rider.start(tenYears);
+  await rider.tap('Log service');
+  await rider.tap('Battery', 'checkbox');
+  await rider.fill({ Date: '2015-04-01', Odometer: '0' });
+  await rider.tap('Save');
+  await expect(async () => {
+    const row = await rider.rows('service-row').filter({ hasText: 'Battery' }).boundingBox();
+    expect(row.y + row.height).toBeLessThan((await rider.button('Log service').boundingBox()).y);
+  }).toPass();
+});
+
 test('a record can be logged again, moved, deleted and brought back', async ({ rider }) => {
   await rider.start(sampleGarage);
   await rider.openBike();

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView, StyleSheet, TextInput } from 'react-native';
+import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { plusDays } from '@/domain/days';
 import { diaryOf } from '@/testing/diaries';
 import { renderApp, tap, type } from '@/testing/renderApp';
@@ -21,6 +21,11 @@ async function openHistory() {
 const rowCount = (count) =>
   waitFor(() => expect(screen.queryAllByTestId('service-row').length).toBe(count), { timeout: 30_000 });
 
+test('no year sticks to the top of a list that has not been scrolled', async () => {
+  await openHistory();
+  expect(screen.queryByTestId('sticky-heading')).toBeNull();
+});
+
 test('a search and a tile narrow the whole history, and clearing brings it back', async () => {
   await openHistory();
   TextInput.prototype.clear.mockClear();
@@ -39,7 +44,7 @@ test('a search and a tile narrow the whole history, and clearing brings it back'
 test('the keyboard lifts the search field to the top, with room below it until it closes', async () => {
   await openHistory();
   const list = screen.UNSAFE_getAllByType(ScrollView).findLast(({ props }) => !props.horizontal);
-  const room = () => StyleSheet.flatten(list.props.contentContainerStyle).paddingBottom;
+  const room = () => screen.getByTestId('list-end').props.style.height;
   const usualRoom = room();
   const field = screen.getByLabelText('Search');
   fireEvent(field, 'layout', { nativeEvent: { layout: { y: 306, height: 50 } } });

@@ -8,7 +8,8 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Dimensions, Platform, StyleSheet } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { SavedRecord } from '@/types/navigation.types';
 import { afterPaint } from '@/utils/idle';
@@ -51,8 +52,10 @@ interface RecordListProps<Row> {
   ref?: Ref<RecordListHandle>;
 }
 
-// FlashList leaves its own header out of its sums, and would draw as many rows again below the screen.
+// These are items because FlashList leaves its own header and padding out of its sums.
+// It would draw as many rows again below the screen, and never scroll the last row clear of the button.
 const TOP = { id: 'top', kind: 'top' };
+const END = { id: 'end', kind: 'end' };
 const NO_HEADINGS: readonly number[] = [];
 
 /** A long list of `SwipeRow`s, with room at its end for the floating button. */
@@ -60,14 +63,18 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
   const { rows, renderRow, header, empty, headings = NO_HEADINGS, filter, lift, saved, ref } = props;
   const list = useRef<FlashListRef<ListedRow>>(null);
   const sticky = useRef<StickyHeadingHandle>(null);
-  const partHeights = useRef<number[]>([]);
+  const partHeights = useRef([Infinity]);
   const [isLoaded, setLoaded] = useState(false);
   const isPainted = useAfterPaint();
-  const [isBehind, catchUp] = useCatchUp(filter, () => !list.current || showsMoreThanTop(list.current));
 
   const blocks = topBlocksOf(rows.length, headings);
   const measure = (): Geometry | null =>
     list.current && { list: list.current, blocks, partHeights: partHeights.current };
+  const showsLowerRows = (): boolean => {
+    const geometry = measure();
+    return !geometry || showsMoreThanTop(geometry);
+  };
+  const [isBehind, catchUp] = useCatchUp(filter, showsLowerRows);
 
   const scrollToRow = (index: number, viewPosition = 0): void => {
     const geometry = measure();
@@ -75,7 +82,8 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
     const item = itemOfRow(blocks, index);
     const offset = topOfRow(geometry, index) - viewPosition * geometry.list.getWindowSize().height;
     if (item > 0) void list.current?.scrollToIndex({ index: item, viewPosition, animated: false });
-    else list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+    else if (offset < Infinity)
+      list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
   };
   useImperativeHandle(ref, () => ({ scrollToRow }));
 
@@ -96,6 +104,12 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
     if (geometry) sticky.current?.follow(geometry);
   };
 
+  const notePartHeight = useLatestCallback((part: number, height: number): void => {
+    partHeights.current[part] = height;
+    placeHeading();
+    if (isBehind && showsLowerRows()) catchUp();
+  });
+
   const render = (row?: Row): ReactElement | null => (row ? renderRow(row, row.id === highlightedId) : null);
   const renderAt = (index: number): ReactNode => render(rows[index]);
 
@@ -110,9 +124,17 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
       blocks={blocks}
       renderAt={renderAt}
       isAhead={isBehind}
-      onPartHeight={(part, height) => (partHeights.current[part] = height)}
+      onPartHeight={notePartHeight}
     />
   );
+
+  const end = (
+    <View
+      testID="list-end"
+      style={{ height: lift === undefined ? LIST_END : Dimensions.get('window').height }}
+    />
+  );
+  const items = isPainted ? ([TOP] as ListedRow[]).concat(rows.slice(rowsInTop(blocks)), END) : [TOP];
 
   // The gesture root stands here and not around the app, so that the Garage starts without it.
   return (
@@ -121,10 +143,10 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
         <GestureRoot style={styles.frame}>
           <FlashList
             ref={list}
-            data={([TOP] as ListedRow[]).concat(isPainted ? rows.slice(rowsInTop(blocks)) : [])}
+            data={items}
             keyExtractor={idOf}
             getItemType={kindOf}
-            renderItem={({ item }) => (item === TOP ? INLAY : render(item as Row))}
+            renderItem={({ item }) => (item === TOP ? INLAY : item === END ? end : render(item as Row))}
             onLoad={() => setLoaded(true)}
             onScroll={() => {
               catchUp();
@@ -134,9 +156,6 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
             maintainVisibleContentPosition={KEEP_OFFSET}
             drawDistance={DRAW_AHEAD}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              paddingBottom: lift === undefined ? LIST_END : Dimensions.get('window').height,
-            }}
           />
           <StickyHeading ref={sticky} headings={headings} renderAt={renderAt} />
         </GestureRoot>

@@ -13,7 +13,7 @@ export interface TopBlock {
 export interface Geometry {
   list: Measurements;
   blocks: readonly TopBlock[];
-  /** Of the header, then of each block. */
+  /** Of the header, then of each block. The header's is infinite until measured, so no row counts as passed. */
   partHeights: readonly number[];
 }
 
@@ -21,6 +21,8 @@ type Measurements = Pick<
   FlashListRef<unknown>,
   'computeVisibleIndices' | 'getAbsoluteLastScrollOffset' | 'getLayout' | 'getWindowSize'
 >;
+
+const sum = (heights: readonly number[]): number => heights.reduce((total, height) => total + height, 0);
 
 export function topBlocksOf(rowCount: number, headings: readonly number[]): TopBlock[] {
   const blocks: TopBlock[] = [];
@@ -47,11 +49,11 @@ export function topOfRow({ list, blocks, partHeights }: Geometry, index: number)
   if (item > 0)
     return item > list.computeVisibleIndices().endIndex ? Infinity : (list.getLayout(item)?.y ?? 0);
   const partsAbove = blocks.findIndex(({ record }) => index <= record) + 1;
-  return partHeights.slice(0, partsAbove).reduce((sum, height) => sum + height, 0);
+  return sum(partHeights.slice(0, partsAbove));
 }
 
-/** Whether the screen reaches below the first item. */
-export function showsMoreThanTop(list: Measurements): boolean {
-  const top = list.getLayout(0);
-  return !top || top.height < list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+/** Whether the screen reaches below the first item, or below the rows in it. */
+export function showsMoreThanTop({ list, partHeights }: Geometry): boolean {
+  const height = Math.min(list.getLayout(0)?.height ?? 0, sum(partHeights));
+  return height === 0 || height < list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
 }
