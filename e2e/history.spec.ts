@@ -11,6 +11,13 @@ const tenYears = diaryOf({
   })),
 });
 
+async function logBattery(rider, fields) {
+  await rider.tap('Log service');
+  await rider.tap('Battery', 'checkbox');
+  await rider.fill(fields);
+  await rider.tap('Save');
+}
+
 test('a tile says when a job was last done, and filters to how long it lasted', async ({ rider }) => {
   await rider.start(sampleGarage);
   await rider.openBike();
@@ -109,10 +116,7 @@ test('rows below the first screen follow a search, and show the words that match
 
 test('saving scrolls to the record’s sorted place and highlights it', async ({ rider }) => {
   await rider.start(tenYears);
-  await rider.tap('Log service');
-  await rider.tap('Battery', 'checkbox');
-  await rider.fill({ Date: '2016-04-01', Odometer: '1050' });
-  await rider.tap('Save');
+  await logBattery(rider, { Date: '2016-04-01', Odometer: '1050' });
   const saved = rider.rows('service-row').filter({ hasText: 'Battery' });
   await expect(saved).toBeInViewport({ ratio: 1 });
   await expect(saved).toHaveCSS('border-left-width', '3px');
@@ -120,10 +124,7 @@ test('saving scrolls to the record’s sorted place and highlights it', async ({
 
 test('the oldest record, once saved, stands clear of the floating button', async ({ rider }) => {
   await rider.start(tenYears);
-  await rider.tap('Log service');
-  await rider.tap('Battery', 'checkbox');
-  await rider.fill({ Date: '2015-04-01', Odometer: '0' });
-  await rider.tap('Save');
+  await logBattery(rider, { Date: '2015-04-01', Odometer: '0' });
   await expect(async () => {
     const row = await rider.rows('service-row').filter({ hasText: 'Battery' }).boundingBox();
     expect(row.y + row.height).toBeLessThan((await rider.button('Log service').boundingBox()).y);

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import type { HistoryEntry, ServiceNames, ServiceType } from '@/types/service.types';
 import { fold } from '../text';
-import { servicesByType } from './history';
+import { servicesByType, servicesIn } from './history';
 
 export interface HistoryFilter {
   query: string;
@@ -75,7 +75,7 @@ export function filterHistory(
     .map((spellings) => spellings.map(find).reduce(inEither))
     .reduce(inBoth)
     .map((place) => history[place] as HistoryEntry);
-  return type ? servicesByType(found)(type) : found;
+  return type ? servicesIn(found).filter(({ items }) => items.some((item) => item.type === type)) : found;
 }
 
 /** A text whose first hit lies too deep to show in a row, cut to start two words before that hit. */

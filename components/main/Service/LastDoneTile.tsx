@@ -28,15 +28,17 @@ export function LastDoneTile({ job, unit, currentTotal, onSelect }: LastDoneTile
   const isSelected = useContext(ChosenTypeContext) === type;
   const name = serviceNames[type];
   const distance = formats.distance(currentTotal - entry.total, unit);
-  const since = `${t('history.distanceAgo', { distance })}\n${describeAge(entry.date, today, t)}`;
-  const when = `${formats.date(entry.date)}\n${formats.distance(entry.session.odo, unit)}`;
+  const distanceAgo = t('history.distanceAgo', { distance });
+  const age = describeAge(entry.date, today, t);
+  const date = formats.date(entry.date);
+  const reading = formats.distance(entry.session.odo, unit);
 
   return (
     <Card
       testID="last-done-tile"
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={`${t('history.lastDone')}: ${dotted(name, ...`${since}\n${when}`.split('\n'))}`}
+      aria-label={`${t('history.lastDone')}: ${dotted(name, distanceAgo, age, date, reading)}`}
       accessibilityHint={t('history.filterHint')}
       tint={isSelected ? 'accent' : 'plain'}
       onPress={() => onSelect(isSelected ? undefined : type)}
@@ -48,9 +50,9 @@ export function LastDoneTile({ job, unit, currentTotal, onSelect }: LastDoneTile
           {name}
         </AppText>
       </View>
-      <AppText variant="detail">{since}</AppText>
+      <AppText variant="detail">{`${distanceAgo}\n${age}`}</AppText>
       <AppText variant="detail" tone="muted">
-        {when}
+        {`${date}\n${reading}`}
       </AppText>
     </Card>
   );

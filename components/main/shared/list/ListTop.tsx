@@ -12,7 +12,7 @@ interface ListTopProps {
   blocks: readonly TopBlock[];
   renderAt: (index: number) => ReactNode;
   /** The rest of the list has yet to follow a change of filter. */
-  isAhead: boolean;
+  isRestBehind: boolean;
   /** Part 0 is the header, and each block is a part after it. */
   onPartHeight: HeightListener;
 }
@@ -20,12 +20,18 @@ interface ListTopProps {
 const PLACES = Array.from({ length: TOP_RECORDS }, (_, place) => place);
 
 /** A list's header and first records, in plain flow, so that they can change with nothing measured. */
-export function ListTop({ header, blocks, renderAt, isAhead, onPartHeight }: ListTopProps): ReactElement {
+export function ListTop({
+  header,
+  blocks,
+  renderAt,
+  isRestBehind,
+  onPartHeight,
+}: ListTopProps): ReactElement {
   const [settled, setSettled] = useState<{ height: number; isFull: boolean }>();
   return (
     <View
       // The rows below still stand where they stood, so this must not grow over them.
-      style={[styles.clipped, isAhead && settled?.isFull && { height: settled.height }]}
+      style={[styles.clipped, isRestBehind && settled?.isFull && { height: settled.height }]}
       onLayout={({ nativeEvent }) =>
         setSettled({ height: nativeEvent.layout.height, isFull: blocks.length === TOP_RECORDS })
       }
@@ -36,7 +42,7 @@ export function ListTop({ header, blocks, renderAt, isAhead, onPartHeight }: Lis
       {PLACES.map((place) => {
         const block = blocks[place];
         return (
-          <Part key={place} part={place + 1} isSpare={isAhead && !block} onHeight={onPartHeight}>
+          <Part key={place} part={place + 1} isSpare={isRestBehind && !block} onHeight={onPartHeight}>
             {block && block.start !== block.record && renderAt(block.start)}
             {block && renderAt(block.record)}
           </Part>

@@ -123,7 +123,7 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
       }
       blocks={blocks}
       renderAt={renderAt}
-      isAhead={isBehind}
+      isRestBehind={isBehind}
       onPartHeight={notePartHeight}
     />
   );

@@ -16,11 +16,11 @@ export function useCatchUp(filter: unknown, areInView: () => boolean): [boolean,
   const isUrgent = useEffectEvent(areInView);
 
   useEffect(() => {
-    if (filter === followed) return undefined;
+    if (!isBehind) return undefined;
     if (isUrgent()) return afterPaint(catchUp);
     const timer = setTimeout(catchUp, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [filter, followed, catchUp]);
+  }, [filter, isBehind, catchUp]);
 
   return [isBehind, catchUp];
 }
