@@ -9,8 +9,7 @@ import { optional, problem } from '../fields';
 import { INSPECTION_RULES, inspectionDueDate } from '../inspection/schedule';
 import { numberForInput, readNumber, readWholeNumber } from '../numbers';
 import { currentReadingOf } from '../odometer/totals';
-import { historyOf } from '../service/history';
-import { lastDoneIn } from '../service/lastDone';
+import { historyOf, servicesByType } from '../service/history';
 import { MAX_REPEAT_MONTHS, nextDuePoint } from './repeat';
 import { dueOdoToShow } from './standing';
 
@@ -47,7 +46,7 @@ export function lastServiceOf(
   bike: Bike,
   linkedType: ReminderForm['linkedType'],
 ): ServiceSession | undefined {
-  return lastDoneIn(historyOf(records, bike)).find(({ type }) => type === linkedType)?.entry.session;
+  return linkedType === 'none' ? undefined : servicesByType(historyOf(records, bike))(linkedType)[0]?.session;
 }
 
 function suggestionsFor(

@@ -7,8 +7,7 @@ import type { ServiceSession, ServiceType } from '@/types/service.types';
 import { plusMonths } from '../days';
 import { dropRows, findById, putRow, rowsOfBike } from '../diary';
 import { totalAt } from '../odometer/totals';
-import { historyOf, itemsOf } from '../service/history';
-import { lastDoneIn } from '../service/lastDone';
+import { historyOf, itemsOf, servicesByType } from '../service/history';
 import { closeReminder, nextDuePoint } from './repeat';
 
 export interface SavedService {
@@ -28,7 +27,7 @@ type Reminders = readonly Reminder[];
 /** Whether `job` is past history for `reminder`, and not the job that it waits for. */
 function isBackFill(records: Records, bike: Bike, reminder: Reminder, job: Job, today: Day): boolean {
   const { date, odo } = job;
-  const newest = lastDoneIn(historyOf(records, bike)).find(({ type }) => type === reminder.linkedType)?.entry;
+  const newest = reminder.linkedType && servicesByType(historyOf(records, bike))(reminder.linkedType)[0];
   if (newest && newest.date > date) return true;
   if (newest?.date === date && odo !== undefined && newest.total > totalAt(bike, { date, odo })) return true;
   if (date < (findById(records.reminders, reminder.previousId)?.doneOn ?? date)) return true;
