@@ -55,6 +55,22 @@ for (const colorScheme of ['light', 'dark']) {
   });
 }
 
+test('a control dims while pressed, and answers to Space and Enter', async ({ page, rider }) => {
+  await rider.start(sampleGarage);
+  await rider.openBike();
+  const tyres = rider.control('checkbox', /Last done: Tyres/);
+  await tyres.hover();
+  await page.mouse.down();
+  await expect(tyres).toHaveCSS('opacity', '0.6');
+  await page.mouse.up();
+  await expect(tyres).toHaveCSS('opacity', '1');
+  await expect(tyres).toBeChecked();
+  await page.keyboard.press('Space');
+  await expect(tyres).not.toBeChecked();
+  await page.keyboard.press('Enter');
+  await expect(tyres).toBeChecked();
+});
+
 test.describe('German on a small phone', () => {
   test.use({ locale: 'de-DE', viewport: { width: 320, height: 700 } });
 

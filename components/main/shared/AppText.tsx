@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { themed } from '@/hooks/usePalette';
 import { FACES } from '@/utils/metrics';
+import { PlainText } from './host/PlainText';
+import type { PlainTextProps } from './host/types';
 
 export type TextTone = keyof ReturnType<typeof useTones>;
 
-interface AppTextProps extends TextProps {
+interface AppTextProps extends PlainTextProps {
   variant?: keyof typeof variants;
   tone?: TextTone;
 }
 
 export function AppText({ variant = 'body', tone = 'text', style, ...text }: AppTextProps): ReactElement {
   const tones = useTones();
-  return <Text {...text} style={[variants[variant], tones[tone], style]} />;
+  return <PlainText {...text} style={[variants[variant], tones[tone], style]} />;
 }
 
 const variants = StyleSheet.create({

@@ -2,17 +2,20 @@ import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themed } from '@/hooks/usePalette';
 import { GUTTER, RADIUS, SHADOW } from '@/utils/metrics';
-import { INLAY, Inlay } from './Inlay';
+import { createInlay } from './Inlay';
 import { SwipedContext } from './swipeContext';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 
 export type CardTint = 'plain' | 'accent' | 'warning' | 'danger';
 
-interface CardProps extends ViewProps {
+interface CardProps
+  extends Omit<TappableProps, 'onPress' | 'disabled' | 'ref'>, Pick<ViewProps, 'aria-live'> {
   tint?: CardTint;
   /** Makes the whole card one button, so it must then hold no other. */
   onPress?: () => unknown;
 }
+
+const [Inlay, INLAY] = createInlay();
 
 export function Card({ tint = 'plain', onPress, style, children, ...view }: CardProps): ReactElement {
   const styles = useStyles();

@@ -17,7 +17,6 @@ export function Icon({ name, size = 20, tone = 'accent' }: IconProps): ReactElem
     <AppText
       aria-hidden
       allowFontScaling={false}
-      selectable={false}
       tone={tone}
       style={[styles.glyph, { fontSize: size, lineHeight: size, width: size }]}
     >
@@ -27,5 +26,5 @@ export function Icon({ name, size = 20, tone = 'accent' }: IconProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: FACES.icons, flexShrink: 0 },
+  glyph: { fontFamily: FACES.icons, flexShrink: 0, userSelect: 'none' },
 });

@@ -1,9 +1,12 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type Context, type ReactElement, type ReactNode } from 'react';
 
 /**
- * `<Inlay value={content}>` puts its content where `INLAY` stands below it. The views in between then keep
+ * A provider that takes content, and the place below it where that content shows. The views in between keep
  * the same props when the content changes, and are not drawn again.
+ * Each use makes its own, since React wakes every reader of a changed context, even below a nearer provider.
  */
-export const Inlay = createContext<ReactNode>(null);
-
-export const INLAY = <Inlay.Consumer>{(content) => content}</Inlay.Consumer>;
+export function createInlay(): [Context<ReactNode>, ReactElement] {
+  const Inlay = createContext<ReactNode>(null);
+  const place = <Inlay.Consumer>{(content) => content}</Inlay.Consumer>;
+  return [Inlay, place];
+}

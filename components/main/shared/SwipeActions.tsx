@@ -4,7 +4,7 @@ import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { INLAY, Inlay } from './Inlay';
+import { createInlay } from './Inlay';
 import { SwipeButton } from './SwipeButton';
 import { SwipedContext, type SwipeAction } from './swipeContext';
 
@@ -16,6 +16,7 @@ export interface SwipeActionsProps {
   children: ReactNode;
 }
 
+const [Inlay, INLAY] = createInlay();
 const openRows = new Set<SwipeableMethods>();
 
 function closeOthers(row: SwipeableMethods | null): void {

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { whenIdle } from '@/utils/idle';
 import { GAP, GUTTER } from '@/utils/metrics';
-import { INLAY, Inlay } from './Inlay';
+import { createInlay } from './Inlay';
 import { loadSwipes, type Swipes } from './loadSwipes';
 import type { SwipeActionsProps } from './SwipeActions';
 
@@ -10,6 +10,8 @@ interface SwipeRowProps extends SwipeActionsProps {
   /** An archived bike's rows do not swipe. */
   isReadOnly?: boolean;
 }
+
+const [Inlay, INLAY] = createInlay();
 
 /** A row of a `RecordList`: swipe right to edit, left to delete. Both must also be reachable by tapping. */
 export function SwipeRow({ isReadOnly, children, ...actions }: SwipeRowProps): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { INLAY, Inlay } from '../Inlay';
+import { createInlay } from '../Inlay';
 import { layout } from '../layout';
 import { Frozen } from './Frozen';
 import { TOP_RECORDS, type TopBlock } from './geometry';
@@ -17,6 +17,7 @@ interface ListTopProps {
   onPartHeight: HeightListener;
 }
 
+const [Inlay, INLAY] = createInlay();
 const PLACES = Array.from({ length: TOP_RECORDS }, (_, place) => place);
 
 /** A list's header and first records, in plain flow, so that they can change with nothing measured. */

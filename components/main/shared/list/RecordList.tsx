@@ -15,7 +15,7 @@ import type { SavedRecord } from '@/types/navigation.types';
 import { afterPaint } from '@/utils/idle';
 import { LIST_END } from '@/utils/metrics';
 import { GestureRoot } from '../gestureRoot';
-import { INLAY, Inlay } from '../Inlay';
+import { createInlay } from '../Inlay';
 import { Frozen } from './Frozen';
 import { itemOfRow, rowsInTop, showsMoreThanTop, topBlocksOf, topOfRow, type Geometry } from './geometry';
 import { ListTop } from './ListTop';
@@ -57,6 +57,8 @@ interface RecordListProps<Row> {
 const TOP = { id: 'top', kind: 'top' };
 const END = { id: 'end', kind: 'end' };
 const NO_HEADINGS: readonly number[] = [];
+
+const [Inlay, INLAY] = createInlay();
 
 /** A long list of `SwipeRow`s, with room at its end for the floating button. */
 export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): ReactElement {
