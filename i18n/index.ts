@@ -27,6 +27,8 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   resources: {},
   fallbackLng: false,
+  // There is one namespace, so no key need be searched for another's name.
+  nsSeparator: false,
   initAsync: false,
   // React escapes text itself, and the PDF escapes what it prints.
   interpolation: { escapeValue: false },

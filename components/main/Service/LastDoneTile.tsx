@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, SERVICE_ICONS, layout } from '@/components/main/shared';
 import type { LastDone } from '@/domain/service/lastDone';
@@ -25,7 +25,6 @@ export function LastDoneTile({ job, unit, currentTotal, onSelect }: LastDoneTile
   const formats = useFormats();
   const today = useToday();
   const { type, entry } = job;
-  const isSelected = useContext(ChosenTypeContext) === type;
   const name = serviceNames[type];
   const distance = formats.distance(currentTotal - entry.total, unit);
   const distanceAgo = t('history.distanceAgo', { distance });
@@ -34,12 +33,39 @@ export function LastDoneTile({ job, unit, currentTotal, onSelect }: LastDoneTile
   const reading = formats.distance(entry.session.odo, unit);
 
   return (
+    <TypeToggle
+      type={type}
+      label={`${t('history.lastDone')}: ${dotted(name, distanceAgo, age, date, reading)}`}
+      hint={t('history.filterHint')}
+      name={name}
+      onSelect={onSelect}
+    >
+      <AppText variant="detail">{`${distanceAgo}\n${age}`}</AppText>
+      <AppText variant="detail" tone="muted">
+        {`${date}\n${reading}`}
+      </AppText>
+    </TypeToggle>
+  );
+}
+
+interface TypeToggleProps extends Pick<LastDoneTileProps, 'onSelect'> {
+  type: ServiceType;
+  name: string;
+  label: string;
+  hint: string;
+  children: ReactNode;
+}
+
+/** The part of a tile that follows the filter. It stands apart so that a tap works out no tile's words again. */
+function TypeToggle({ type, name, label, hint, onSelect, children }: TypeToggleProps): ReactElement {
+  const isSelected = useContext(ChosenTypeContext) === type;
+  return (
     <Card
       testID="last-done-tile"
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={`${t('history.lastDone')}: ${dotted(name, distanceAgo, age, date, reading)}`}
-      accessibilityHint={t('history.filterHint')}
+      aria-label={label}
+      accessibilityHint={hint}
       tint={isSelected ? 'accent' : 'plain'}
       onPress={() => onSelect(isSelected ? undefined : type)}
       style={[styles.tile, isSelected && styles.edged]}
@@ -50,10 +76,7 @@ export function LastDoneTile({ job, unit, currentTotal, onSelect }: LastDoneTile
           {name}
         </AppText>
       </View>
-      <AppText variant="detail">{`${distanceAgo}\n${age}`}</AppText>
-      <AppText variant="detail" tone="muted">
-        {`${date}\n${reading}`}
-      </AppText>
+      {children}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Card, SwipeRow, layout } from '@/components/main/shared';
 import { fromFirstHit } from '@/domain/service/search';
 import { useFormats } from '@/hooks/useStore';
@@ -50,26 +50,22 @@ export function ServiceRow({
         testID="service-row"
         tint={isHighlighted ? 'accent' : 'plain'}
         onPress={() => actions.open(id)}
-        style={styles.card}
+        style={[layout.spread, styles.card]}
       >
-        <View style={layout.spread}>
-          <AppText variant="strong" style={styles.work}>
-            {describeWork(items, serviceNames)}
-          </AppText>
-          {cost !== undefined && (
-            <AppText variant="label">{formats.money({ amount: cost, currency })}</AppText>
-          )}
-        </View>
-        <AppText style={styles.when}>
+        <AppText variant="strong" style={styles.work}>
+          {describeWork(items, serviceNames)}
+        </AppText>
+        {cost !== undefined && <AppText variant="label">{formats.money({ amount: cost, currency })}</AppText>}
+        <AppText style={[styles.line, styles.when]}>
           {dotted(formats.date(session.date), formats.distance(session.odo, bike.odoUnit))}
         </AppText>
         {sincePrevious !== undefined && (
-          <AppText variant="label" tone="accent">
+          <AppText variant="label" tone="accent" style={styles.line}>
             {t('history.sincePrevious', { distance: formats.distance(sincePrevious, bike.odoUnit) })}
           </AppText>
         )}
         {extras !== '' && (
-          <AppText variant="detail" tone="muted" numberOfLines={2}>
+          <AppText variant="detail" tone="muted" numberOfLines={2} style={styles.line}>
             {fromFirstHit(extras, query).slice(0, PREVIEW_LENGTH)}
           </AppText>
         )}
@@ -81,5 +77,6 @@ export function ServiceRow({
 const styles = StyleSheet.create({
   card: { paddingVertical: GAP },
   work: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  line: { width: '100%' },
   when: { fontSize: 14 },
 });
