@@ -20,6 +20,13 @@ interface HistoryHeaderProps {
 export function HistoryHeader({ bike, onFilter, onLift }: HistoryHeaderProps): ReactElement {
   const { serviceNames } = useTranslation();
   const history = historyOf(useDiary(), bike);
+
+  // While the keyboard opens, a trial search builds the index, and an empty change runs the list's code once.
+  const prepareSearch = (): void => {
+    filterHistory(history, { query: 'e' }, serviceNames);
+    onFilter({});
+  };
+
   return (
     <View style={styles.header}>
       <BikeSummary bike={bike} />
@@ -28,8 +35,7 @@ export function HistoryHeader({ bike, onFilter, onLift }: HistoryHeaderProps): R
       <SearchField
         isHidden={history.length === 0}
         onChange={(query) => onFilter({ query })}
-        // A trial search while the keyboard opens builds the index, and keeps the first keystroke quick.
-        onFocus={() => filterHistory(history, { query: 'e' }, serviceNames)}
+        onFocus={prepareSearch}
         onLift={onLift}
       />
     </View>

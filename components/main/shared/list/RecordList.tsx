@@ -98,8 +98,10 @@ export function RecordList<Row extends ListedRow>(props: RecordListProps<Row>): 
 
   useEffect(() => {
     if (lift === undefined) return undefined;
+    // The room to scroll into is at the list's end, which a frozen list would not draw.
+    catchUp();
     return afterPaint(() => list.current?.scrollToOffset({ offset: lift, animated: true }));
-  }, [lift]);
+  }, [lift, catchUp]);
 
   const placeHeading = (): void => {
     const geometry = measure();
