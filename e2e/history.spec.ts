@@ -162,12 +162,15 @@ test('swipes edit and delete, one row at a time', async ({ page, rider }) => {
   const swipe = (text, distance, action) =>
     // A row takes swipes a moment after it paints.
     expect(async () => {
-      const { y } = await rider.rows('service-row').filter({ hasText: text }).boundingBox();
+      const row = rider.rows('service-row').filter({ hasText: text });
+      const { y } = await row.boundingBox();
       await page.mouse.move(195, y + 20);
       await page.mouse.down();
       await page.mouse.move(195 + distance, y + 20, { steps: 8 });
+      const opacity = await row.evaluate((node) => getComputedStyle(node).opacity);
       await page.mouse.up();
       await rider.button(action).click({ trial: true, timeout: 2000 });
+      expect(opacity).toBe('1');
     }).toPass();
 
   await page.waitForFunction(

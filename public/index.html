@@ -33,10 +33,10 @@
         align-content: flex-start;
         touch-action: manipulation;
       }
-      .press-area:enabled {
+      :where(.press-area:enabled) {
         cursor: pointer;
       }
-      .press-area:enabled:active {
+      :where(.press-area:enabled:active) {
         opacity: 0.6;
       }
       :where(.plain-text) {

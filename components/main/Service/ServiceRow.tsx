@@ -76,7 +76,8 @@ export function ServiceRow({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: GAP },
-  work: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  // A phone's layout ignores the basis of a lone flexible child, and wraps by its least width.
+  work: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minWidth: 150 },
   line: { width: '100%' },
   when: { fontSize: 14 },
 });

@@ -19,9 +19,9 @@ const [Inlay, INLAY] = createInlay();
 
 export function Card({ tint = 'plain', onPress, style, children, ...view }: CardProps): ReactElement {
   const styles = useStyles();
-  // In a browser, the mouse's release at the end of a swipe is also a click.
+  // In a browser, a swipe with the mouse is also a press, and its release a click.
   const isSwiped = useContext(SwipedContext) !== undefined;
-  const look = [styles.card, styles[tint], style];
+  const look = [styles.card, styles[tint], isSwiped && styles.opaque, style];
   return onPress ? (
     <Inlay value={children}>
       <Tappable {...view} onPress={() => isSwiped || onPress()} style={look}>
@@ -38,6 +38,7 @@ export function Card({ tint = 'plain', onPress, style, children, ...view }: Card
 const useStyles = themed((palette) =>
   StyleSheet.create({
     card: { borderRadius: RADIUS, padding: GUTTER, gap: 4, boxShadow: SHADOW },
+    opaque: { opacity: 1 },
     plain: { backgroundColor: palette.card },
     accent: { backgroundColor: palette.accentTint, borderLeftWidth: 3, borderLeftColor: palette.accent },
     warning: {
