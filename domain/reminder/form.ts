@@ -3,7 +3,7 @@ import type { Day, DecimalText, Notation } from '@/types/common.types';
 import type { Records } from '@/types/diary.types';
 import type { Reminder, ReminderForm, SuggestedField } from '@/types/reminder.types';
 import type { Parsed } from '@/types/rule.types';
-import type { ServiceSession, ServiceType } from '@/types/service.types';
+import type { ServiceNames, ServiceSession } from '@/types/service.types';
 import { dateForInput, readDate } from '../dates';
 import { optional, problem } from '../fields';
 import { INSPECTION_RULES, inspectionDueDate } from '../inspection/schedule';
@@ -18,7 +18,7 @@ export interface FormSetting {
   bike: Bike;
   today: Day;
   notation: Notation;
-  nameOf: (type: ServiceType) => string;
+  serviceNames: ServiceNames;
 }
 
 type Suggestions = ReminderForm['suggested'];
@@ -51,7 +51,7 @@ export function lastServiceOf(
 
 function suggestionsFor(
   form: ReminderForm,
-  { records, bike, today, notation, nameOf }: FormSetting,
+  { records, bike, today, notation, serviceNames }: FormSetting,
 ): Suggestions {
   const { kind, linkedType } = form;
   if (kind === 'inspection') {
@@ -65,7 +65,7 @@ function suggestionsFor(
   const start = lastServiceOf(records, bike, linkedType) ?? { date: today, odo: current?.odo };
   const due = nextDuePoint(repeat, bike, start);
   return {
-    title: linkedType === 'none' ? '' : nameOf(linkedType),
+    title: linkedType === 'none' ? '' : serviceNames[linkedType],
     dueDate: dateForInput(due.dueDate, notation),
     dueOdo: numberForInput(dueOdoToShow(due, bike, current), notation),
   };

@@ -82,7 +82,11 @@ export function filterHistory(
 export function fromFirstHit(text: string, query: string): string {
   if (text.length <= SHOWN_LENGTH) return text;
   const spellings = wordsOf(query).flat();
-  const isHit = (part: string): boolean => spellings.some((word) => searchable(part).includes(word));
+  if (spellings.length === 0) return text;
+  const isHit = (part: string): boolean => {
+    const folded = searchable(part);
+    return spellings.some((word) => folded.includes(word));
+  };
   if (isHit(text.slice(0, SHOWN_LENGTH)) || !isHit(text)) return text;
   const words = text.split(/\s+/);
   const start = words.findIndex(isHit) - 2;

@@ -6,6 +6,7 @@ import { saveReminder } from '@/domain/reminder/rules';
 import { useShowSaved } from '@/hooks/useAppNavigation';
 import { useForm } from '@/hooks/useForm';
 import { useAppDispatch, useBike, useDiary } from '@/hooks/useStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { askToNotify } from '@/store/notifications/permission';
 import type { ScreenProps } from '@/types/navigation.types';
 import type { ReminderForm } from '@/types/reminder.types';
@@ -21,12 +22,13 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): Reac
   const { bikeId, reminderId } = route.params;
   const bike = useBike(bikeId);
   const { t, formats, today } = useWording(bike);
+  const { serviceNames } = useTranslation();
   const setting: FormSetting = {
     records,
     bike,
     today,
     notation: formats.notation,
-    nameOf: (type) => t(`serviceType.${type}`),
+    serviceNames,
   };
 
   const form = useForm({

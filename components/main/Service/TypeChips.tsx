@@ -10,7 +10,7 @@ interface TypeChipsProps {
 }
 
 export function TypeChips({ value, error, onChange }: TypeChipsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, serviceNames } = useTranslation();
   const toggle = (toggled: ServiceType): void =>
     onChange(SERVICE_TYPES.filter((type) => value.includes(type) !== (type === toggled)));
   return (
@@ -20,7 +20,7 @@ export function TypeChips({ value, error, onChange }: TypeChipsProps): ReactElem
           key={type}
           role="checkbox"
           icon={SERVICE_ICONS[type]}
-          label={t(`serviceType.${type}`)}
+          label={serviceNames[type]}
           selected={value.includes(type)}
           onPress={() => toggle(type)}
         />

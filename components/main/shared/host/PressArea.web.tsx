@@ -1,9 +1,9 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { domStyle } from './domStyle.web';
 import type { PressAreaProps } from './types';
 
 /** The browser's own button. React Native Web's `Pressable` draws itself again on every hover, focus and press. */
-export const PressArea = memo(function PressArea({ ref, ...props }: PressAreaProps): ReactElement {
+export function PressArea({ ref, ...props }: PressAreaProps): ReactElement {
   return (
     <button
       ref={ref as Ref<HTMLButtonElement>}
@@ -20,4 +20,4 @@ export const PressArea = memo(function PressArea({ ref, ...props }: PressAreaPro
       {props.children}
     </button>
   );
-});
+}

@@ -26,10 +26,18 @@ export function StickyHeading({ headings, renderAt, ref }: StickyHeadingProps): 
   useImperativeHandle(ref, () => ({
     follow(geometry) {
       const scrolled = geometry.list.getAbsoluteLastScrollOffset();
-      const tops = headings.map((index) => topOfRow(geometry, index) - scrolled).concat(Infinity);
-      const next = tops.findIndex((top) => top >= 1);
-      push.setValue(Math.min(0, (tops[next] ?? Infinity) - height.current));
-      setStuck(headings[next - 1]);
+      let passed: number | undefined;
+      let nextTop = Infinity;
+      for (const index of headings) {
+        const top = topOfRow(geometry, index) - scrolled;
+        if (top >= 1) {
+          nextTop = top;
+          break;
+        }
+        passed = index;
+      }
+      push.setValue(Math.min(0, nextTop - height.current));
+      setStuck(passed);
     },
   }));
 
